@@ -1,0 +1,47 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ReorderRow, type ReorderItem } from '@/src/components/reorder/ReorderRow';
+import { haptics } from '@/src/theme/haptics';
+
+type Props = {
+  items: readonly ReorderItem[];
+  onChange: (ids: string[]) => void;
+  /** Makes the names tappable. */
+  onPress?: (id: string) => void;
+  /** Turns on the swipe actions: to top, to end and remove. */
+  onRemove?: (id: string) => void;
+  disabled?: boolean;
+};
+
+type Dragging = typeof import('@/src/components/reorder/DragList');
+
+/** Goes inside a `Section`. Its arrows are named "Move <title> up" and "Move <title> down". */
+export function ReorderList({ items, onChange, onPress, onRemove, disabled }: Props) {
+  // Dragging needs the animation and gesture libraries, a third of the web build. The arrows work without them.
+  const [dragging, setDragging] = useState<Dragging>();
+  useEffect(() => {
+    import('@/src/components/reorder/DragList').then(setDragging, console.warn);
+  }, []);
+
+  const renderRow = (item: ReorderItem, index: number, handle?: ReactNode) => (
+    <ReorderRow
+      key={item.id}
+      item={item}
+      index={index}
+      count={items.length}
+      handle={handle}
+      disabled={disabled}
+      onPress={onPress && (() => onPress(item.id))}
+      onRemove={onRemove && (() => onRemove(item.id))}
+      onMove={(to) => {
+        haptics.selection();
+        const ids = items.map(({ id }) => id).filter((id) => id !== item.id);
+        ids.splice(to, 0, item.id);
+        onChange(ids);
+      }}
+    />
+  );
+  if (!dragging || disabled) return <View>{items.map((item, index) => renderRow(item, index))}</View>;
+  return <dragging.DragList items={items} renderRow={renderRow} onChange={onChange} />;
+}

@@ -1,0 +1,66 @@
+import { useRef, useState, type ComponentProps, type ComponentType, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import { SwipeRow } from 'react-native-swipe-list-view';
+
+import { Text } from '@/src/components/Text';
+import { Touchable } from '@/src/components/Touchable';
+import { themedStyles } from '@/src/theme/themedStyles';
+
+type Props = {
+  actions: { label: string; destructive?: boolean; onPress: () => void }[];
+  children: ReactNode;
+};
+
+const ACTION_WIDTH = 72;
+
+// The library's types predate React 18 and leave out `children`.
+const Swipeable = SwipeRow as ComponentType<
+  ComponentProps<typeof SwipeRow> & { children: ReactNode; ref: Ref<SwipeRow<unknown>> }
+>;
+
+export function SwipeActions({ actions, children }: Props) {
+  const styles = useStyles();
+  const row = useRef<SwipeRow<unknown>>(null);
+  // Covered buttons would still take the keyboard's and the screen reader's focus.
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <Swipeable
+      ref={row}
+      disableRightSwipe
+      closeOnRowPress={false}
+      rightOpenValue={-ACTION_WIDTH * actions.length}
+      swipeGestureBegan={() => setRevealed(true)}
+      onRowDidClose={() => setRevealed(false)}
+    >
+      <View style={styles.actions}>
+        {revealed &&
+          actions.map(({ label, destructive, onPress }) => (
+            <Touchable
+              key={label}
+              style={[styles.action, destructive && styles.destructive]}
+              onPress={() => {
+                row.current?.closeRow();
+                onPress();
+              }}
+            >
+              <Text variant="footnote" color={destructive ? 'onFill' : 'text'} maxFontSizeMultiplier={1.2}>
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+      </View>
+      <View>{children}</View>
+    </Swipeable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  actions: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  action: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.pill,
+  },
+  destructive: { backgroundColor: colors.dangerFill },
+}));
