@@ -14,7 +14,7 @@ type Props = {
 const ACTION_WIDTH = 72;
 
 // The library's types predate React 18 and leave out `children`.
-const Swipeable = SwipeRow as ComponentType<
+const Swipeable = SwipeRow as unknown as ComponentType<
   ComponentProps<typeof SwipeRow> & { children: ReactNode; ref: Ref<SwipeRow<unknown>> }
 >;
 
