@@ -1,0 +1,13 @@
+// A day is "YYYY-MM-DD" with no time zone, so it is always read and written in the device's own.
+
+export function toDay(date: Date): string {
+  return new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+}
+
+export function fromDay(day: string): Date {
+  return new Date(`${day}T12:00:00`);
+}
+
+export function formatDay(day: string): string {
+  return fromDay(day).toLocaleDateString('en-GB', { day: 'numeric', month: 'short', year: 'numeric' });
+}
