@@ -3,7 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 
 import { DialogProvider } from '@/src/components/dialogs/Dialogs';
 import { NoticeProvider } from '@/src/components/Notices';
+import { reportCrashes } from '@/src/crashes/reportCrashes';
 import { useStackOptions } from '@/src/theme/useStackOptions';
+
+export { CrashScreen as ErrorBoundary } from '@/src/crashes/CrashScreen';
+
+reportCrashes();
 
 export default function RootLayout() {
   const screenOptions = useStackOptions();
