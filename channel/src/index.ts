@@ -1,0 +1,1 @@
+export { openChannel, type Channel, type ChannelOptions, type ChannelStatus } from './channel';
