@@ -1,8 +1,9 @@
 import { DateTimePicker } from '@expo/ui/community/datetime-picker';
+import { formatDate } from '@slam/rules';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
-import { formatDay, fromDay, toDay } from '@/src/components/days';
+import { fromDay, toDay } from '@/src/components/days';
 import { Row } from '@/src/components/Row';
 import { Section } from '@/src/components/Section';
 
@@ -18,8 +19,8 @@ export function DateField({ label, value, error, onChange }: DateFieldProps) {
   return (
     <Section title={label} error={error}>
       <Row
-        title={formatDay(value)}
-        accessibilityLabel={`${label}, ${formatDay(value)}`}
+        title={formatDate(value)}
+        accessibilityLabel={`${label}, ${formatDate(value)}`}
         chevron
         onPress={() => setOpen(!open)}
       />

@@ -12,9 +12,11 @@ type Props<T> = {
   value: T | null | undefined;
   onChange: (value: T) => void;
   disabled?: boolean;
+  /** One row of equal pills whose labels wrap, instead of as many rows as the labels need. */
+  even?: boolean;
 };
 
-export function Pills<T>({ label, options, value, onChange, disabled }: Props<T>) {
+export function Pills<T>({ label, options, value, onChange, disabled, even }: Props<T>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.pills}>
@@ -31,7 +33,7 @@ export function Pills<T>({ label, options, value, onChange, disabled }: Props<T>
               haptics.selection();
               onChange(option.value);
             }}
-            style={[styles.pill, chosen && styles.chosen, off && styles.off]}
+            style={[styles.pill, even && styles.even, chosen && styles.chosen, off && styles.off]}
           >
             <Text variant="callout" color={chosen ? 'onFill' : 'text'} center style={chosen && styles.bold}>
               {option.label}
@@ -54,6 +56,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.pill,
     justifyContent: 'center',
   },
+  even: { flexBasis: 0, paddingHorizontal: 4 },
   chosen: { backgroundColor: colors.accentFill },
   off: { opacity: 0.5 },
   bold: { fontWeight: '600' },

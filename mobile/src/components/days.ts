@@ -7,7 +7,3 @@ export function toDay(date: Date): string {
 export function fromDay(day: string): Date {
   return new Date(`${day}T12:00:00`);
 }
-
-export function formatDay(day: string): string {
-  return fromDay(day).toLocaleDateString('en-GB', { day: 'numeric', month: 'short', year: 'numeric' });
-}

@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ReorderRow, type ReorderItem } from '@/src/components/reorder/ReorderRow';
+import { useOnDemand } from '@/src/hooks/useOnDemand';
 import { haptics } from '@/src/theme/haptics';
 
 type Props = {
@@ -14,16 +15,12 @@ type Props = {
   disabled?: boolean;
 };
 
-type Dragging = typeof import('@/src/components/reorder/DragList');
+// Dragging needs the animation and gesture libraries, a third of the web build. The arrows work without them.
+const loadDragging = () => import('@/src/components/reorder/DragList');
 
 /** Goes inside a `Section`. Its arrows are named "Move <title> up" and "Move <title> down". */
 export function ReorderList({ items, onChange, onPress, onRemove, disabled }: Props) {
-  // Dragging needs the animation and gesture libraries, a third of the web build. The arrows work without them.
-  const [dragging, setDragging] = useState<Dragging>();
-  useEffect(() => {
-    import('@/src/components/reorder/DragList').then(setDragging, console.warn);
-  }, []);
-
+  const dragging = useOnDemand(loadDragging);
   const renderRow = (item: ReorderItem, index: number, handle?: ReactNode) => (
     <ReorderRow
       key={item.id}
