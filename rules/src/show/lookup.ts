@@ -55,6 +55,14 @@ export function stageNames(show: Show): (participantId: string) => string {
   return (participantId) => names.get(participantId) ?? '';
 }
 
+/** Looks up stage names by performance id. */
+export function performerNames(show: Show): (performanceId: string) => string {
+  const nameOf = stageNames(show);
+  const performances = show.rounds.flatMap((round) => round.performances);
+  const names = new Map(performances.map(({ id, participantId }) => [id, nameOf(participantId)]));
+  return (performanceId) => names.get(performanceId) ?? '';
+}
+
 export function hasResult(performance: Performance): boolean {
   return performance.marksTenths !== null || performance.applausePlace !== null;
 }
