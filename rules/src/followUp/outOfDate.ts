@@ -2,8 +2,8 @@ import type { LineupChange, Round } from '../records';
 import type { StoredRound } from '../show/stored';
 import { participantsWith } from '../standings/cut';
 
-/** How a follow-up's line-up differs from who advances now, unless the host chose to keep it so. */
-export function lineupChangeOf(round: StoredRound, parent: Round): LineupChange | null {
+/** How a follow-up's line-up differs from who advances now. */
+function lineupChangeOf(round: StoredRound, parent: Round): LineupChange | null {
   const advancing = participantsWith(parent, 'advances');
   const undecided = participantsWith(parent, 'undecided');
   const inLineup = new Set(
@@ -16,7 +16,12 @@ export function lineupChangeOf(round: StoredRound, parent: Round): LineupChange 
   );
   const parts = [movesIn, movesOut, undecided];
   const key = parts.map((ids) => [...ids].sort().join()).join('/');
-  return parts.flat().length === 0 || key === round.keptLineupKey
-    ? null
-    : { key, movesIn, movesOut, undecided };
+  return parts.flat().length === 0 ? null : { key, movesIn, movesOut, undecided };
+}
+
+/** Keep answers one change, and lapses as soon as the results say something else. */
+export function lineupState(round: StoredRound, parent?: Round): Pick<Round, 'outOfDate' | 'keptLineupKey'> {
+  const change = parent ? lineupChangeOf(round, parent) : null;
+  const kept = change !== null && change.key === round.keptLineupKey;
+  return kept ? { outOfDate: null, keptLineupKey: change.key } : { outOfDate: change, keptLineupKey: null };
 }

@@ -1,11 +1,9 @@
 import { repairDisplay } from '../display/repair';
-import { lineupChangeOf } from '../followUp/outOfDate';
+import { lineupState } from '../followUp/outOfDate';
 import type { Competition, Round, Show } from '../records';
-import { rankRound } from '../standings/rank';
+import { rankRound, type Family } from '../standings/rank';
 import { amend, groupBy } from './edit';
 import type { StoredRound, StoredShow } from './stored';
-
-type Family = { competition: Competition; parent?: Round; followUp?: StoredRound };
 
 function derive(round: StoredRound, family: Family, newId: () => string) {
   const { standings, tieGroups } = rankRound(round, family, newId);
@@ -23,8 +21,7 @@ function derive(round: StoredRound, family: Family, newId: () => string) {
   const groups = [...groupBy(performances, ({ groupName }) => groupName)].flatMap(([name, members]) =>
     name === null ? [] : { name, participantIds: members.map(({ participantId }) => participantId) },
   );
-  const outOfDate = family.parent ? lineupChangeOf(round, family.parent) : null;
-  return { performances, standings, tieGroups, groups, outOfDate };
+  return { performances, standings, tieGroups, groups, ...lineupState(round, family.parent) };
 }
 
 /** Parents come before their follow-ups, so one pass carries a correction down a whole chain. */

@@ -4,7 +4,8 @@ import { groupBy, sameMembers, tiersBy } from '../show/edit';
 import type { StoredRound, StoredTie } from '../show/stored';
 import { reconcileTie, tiersOf } from '../ties/reconcile';
 
-type Family = { competition: Competition; parent?: Round; followUp?: StoredRound };
+/** What a round's standings depend on besides the round itself. */
+export type Family = { competition: Competition; parent?: Round; followUp?: StoredRound };
 
 function unranked(
   performance: Performance,
