@@ -1,0 +1,34 @@
+import type { BrowserContextOptions, Page } from '@playwright/test';
+
+import type { Api, Organizer } from './api';
+
+export const PHONE = {
+  viewport: { width: 375, height: 667 },
+  hasTouch: true,
+} satisfies BrowserContextOptions;
+export const LAPTOP = { viewport: { width: 1024, height: 768 } } satisfies BrowserContextOptions;
+
+/** Signs in through the app's own screen, and leaves the page on Competitions. */
+export async function signIn(page: Page, { url, email, password }: Organizer, origin = url) {
+  await page.goto(`${origin}/app`);
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  const passwordField = page.getByLabel('Password', { exact: true });
+  await passwordField.fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await passwordField.waitFor({ state: 'hidden' });
+}
+
+/** Opens the projector link and enters its PIN. */
+export async function admitProjector(page: Page, api: Api, competitionId: string, origin = api.url) {
+  const { token, pin = '' } = await api.link(competitionId, 'projector');
+  await page.goto(`${origin}/projector/${token}`);
+  const pinField = page.getByLabel('PIN', { exact: true });
+  await pinField.fill(pin);
+  await page.keyboard.press('Enter');
+  await pinField.waitFor({ state: 'hidden' });
+}
+
+export async function openControlLink(page: Page, api: Api, competitionId: string, origin = api.url) {
+  const { token } = await api.link(competitionId, 'control');
+  await page.goto(`${origin}/app/control/${token}`);
+}
