@@ -14,6 +14,7 @@ export * from './limits';
 export * from './records';
 export * from './refusal';
 export { whyRoundStays } from './rounds/edit';
+export * from './scoring/keypad';
 export * from './scoring/overtime';
 export * from './scoring/totals';
 export * from './show/competition';
