@@ -1,6 +1,7 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { ShowGate } from '@/src/api/ShowGate';
+import { DraftsProvider } from '@/src/scoring/DraftsProvider';
 import { useStackOptions } from '@/src/theme/useStackOptions';
 
 export default function CompetitionLayout() {
@@ -8,7 +9,9 @@ export default function CompetitionLayout() {
   const screenOptions = useStackOptions();
   return (
     <ShowGate competitionId={id}>
-      <Stack screenOptions={screenOptions} />
+      <DraftsProvider>
+        <Stack screenOptions={screenOptions} />
+      </DraftsProvider>
     </ShowGate>
   );
 }
