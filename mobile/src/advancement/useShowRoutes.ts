@@ -1,0 +1,14 @@
+import { useLiveShow } from '@/src/api/useShow';
+
+/** The screens of this competition that guests can reach too. */
+export function useShowRoutes() {
+  const base = `/competitions/${useLiveShow().competitionId}` as const;
+  return {
+    live: `${base}/live` as const,
+    advancement: (roundId: string) => `${base}/advancement/${roundId}` as const,
+    applause: (roundId: string) => `${base}/applause/${roundId}` as const,
+    tie: (tieGroupId: string) => `${base}/ties/${tieGroupId}` as const,
+    score: (performanceId: string) => `${base}/score/${performanceId}` as const,
+    followUp: (parentRoundId: string) => `${base}/rounds/new?parentRoundId=${parentRoundId}` as const,
+  };
+}
