@@ -30,7 +30,7 @@ export function looseEnds(show: Show, round: Round, waitingIds: readonly string[
     ),
     ...say(
       round.performances.filter(isWaiting),
-      (names) => `The Lock for ${names} is still waiting on this phone. It will count as a correction.`,
+      (names) => `The Lock for ${names} is still waiting on this phone. It does not count until it is sent.`,
     ),
   ];
 }

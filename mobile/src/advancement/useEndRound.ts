@@ -6,6 +6,7 @@ import { useShowRoutes } from '@/src/advancement/useShowRoutes';
 import { useCall, useLatestShow } from '@/src/api/useShow';
 import { useWrite } from '@/src/api/useWrite';
 import { useDialogs } from '@/src/components/dialogs/Dialogs';
+import { useUnsentLocks } from '@/src/scoring/useDrafts';
 
 /** `endRound` asks only if something is unfinished, and leads to Advancement. */
 export function useEndRound() {
@@ -14,13 +15,14 @@ export function useEndRound() {
   const latestShow = useLatestShow();
   const call = useCall();
   const { confirm } = useDialogs();
+  const unsentIds = useUnsentLocks().map(({ performanceId }) => performanceId);
   const { run, busy } = useWrite();
 
   const endRound = (roundId: string) =>
     run(async () => {
       const show = latestShow();
       const round = getRound(show, roundId);
-      const message = looseEnds(show, round, []).join('\n\n');
+      const message = looseEnds(show, round, unsentIds).join('\n\n');
       const question = {
         title: `End ${round.name}?`,
         message,
