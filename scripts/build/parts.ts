@@ -22,7 +22,7 @@ async function buildServer(outdir: string) {
   const { dependencies } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'));
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { cli: 'server/src/cli.ts', hashWorker: 'server/src/accounts/hashWorker.ts' },
+    entryPoints: { cli: './server/src/cli', hashWorker: './server/src/accounts/hashWorker' },
     outdir,
     bundle: true,
     splitting: true,
