@@ -160,7 +160,8 @@ export function openChannel(options: ChannelOptions) {
       const id = ++commandCount;
       return new Promise((resolve) => {
         awaitingAck.set(id, resolve);
-        send({ type: 'display:set', id, ...input });
+        // A stalled link delivers what it held once it recovers, long after this was reported as not sent.
+        send({ type: 'display:set', id, ...input, expiresAt: clock.now() + ANSWER_WITHIN_MS });
       });
     },
 

@@ -38,6 +38,13 @@ test('a late command for the previous performer is refused', () => {
   refused(() => evening.display({ sectionIndex: 0 }, evening.performance('A').id), 'performer_changed');
 });
 
+test('a command that was held up on its way is refused', () => {
+  const { evening } = onStage();
+  const send = (expiresAt) => evening.call('setDisplay', evening.id, { patch: { view: 'break' }, expiresAt });
+  refused(() => send(evening.now - 1), 'command_expired');
+  assert.equal(send(evening.now).view, 'break');
+});
+
 test('a second Start changes nothing, and a tap touches only the display', () => {
   const { evening, time } = onStage();
   const before = evening.show;

@@ -118,7 +118,9 @@ function operateTimer(show: Show, action: NonNullable<DisplayPatch['timer']>, no
 }
 
 /** Changes only the fields that the patch names, so quick commands from several devices all hold. */
-export function setDisplay(before: Show, { patch, forPerformanceId }: DisplayInput, { now }: Context): Show {
+export function setDisplay(before: Show, input: DisplayInput, { now }: Context): Show {
+  const { patch, forPerformanceId, expiresAt = now } = input;
+  if (expiresAt < now) throw conflict('command_expired', 'That tap reached the server too late. Tap again.');
   if (forPerformanceId && forPerformanceId !== before.display.performanceId) {
     throw conflict('performer_changed', 'Another performer is on stage by now.');
   }

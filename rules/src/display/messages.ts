@@ -20,6 +20,10 @@ export const displayPatch = z
 export const displayInput = z.object({
   patch: displayPatch,
   forPerformanceId: idField.nullish().describe('Refuses the command if someone else is on stage by now'),
+  expiresAt: z
+    .number()
+    .optional()
+    .describe('Refuses the command after this time, by the clock of the server'),
 });
 
 export const clientMessage = z.discriminatedUnion('type', [
