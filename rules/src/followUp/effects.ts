@@ -3,7 +3,10 @@ import { findRound, stageNames } from '../show/lookup';
 import { listInWords } from '../text/format';
 
 /** "A moves in. B moves out." */
-export function describeLineupChange(show: Show, { movesIn, movesOut, undecided }: LineupChange): string {
+export function describeLineupChange(
+  show: Show,
+  { movesIn, movesOut, undecided }: Omit<LineupChange, 'key'>,
+): string {
   const nameOf = stageNames(show);
   const say = (ids: string[], one: string, many: string) =>
     ids.length === 0 ? [] : [`${listInWords(ids.map(nameOf))} ${ids.length === 1 ? one : many}.`];
