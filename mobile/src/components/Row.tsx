@@ -13,6 +13,8 @@ type Props = {
   subtitle?: string | null;
   /** Secondary text at the end of the row. */
   value?: string | null;
+  /** Under the subtitle, where it takes no room from a long title. */
+  badge?: ReactNode;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -46,6 +48,7 @@ export function Row({ title, subtitle, value, icon, tone, selected, disabled, on
             {subtitle}
           </Text>
         ) : null}
+        {props.badge ? <View style={styles.badge}>{props.badge}</View> : null}
       </View>
       {value ? (
         <Text variant="callout" color="secondary" numberOfLines={2} style={styles.value}>
@@ -83,5 +86,6 @@ const useStyles = themedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.selection },
   texts: { flex: 1, paddingVertical: 10, gap: 2 },
+  badge: { alignSelf: 'flex-start', marginTop: 2 },
   value: { maxWidth: '50%', textAlign: 'right' },
 }));

@@ -17,14 +17,25 @@ type Props = HeaderProps & {
   footer?: ReactNode;
   /** Lets a split view use the whole width. */
   fullWidth?: boolean;
+  /** Stands beside another screen, which gives the page its title. */
+  sidebar?: boolean;
   children?: ReactNode;
 };
 
-export function Screen({ subtitle, banner, scroll = true, footer, fullWidth, children, ...header }: Props) {
+export function Screen({
+  subtitle,
+  banner,
+  scroll = true,
+  footer,
+  fullWidth,
+  sidebar,
+  children,
+  ...header
+}: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  usePageTitle(header.title);
+  usePageTitle(sidebar ? null : header.title);
   const column = [styles.column, fullWidth && styles.unbounded];
   // An iOS sheet starts below the status bar, and the keyboard's position is measured from the window.
   const floating = header.sheet && Platform.OS === 'ios';
@@ -42,7 +53,7 @@ export function Screen({ subtitle, banner, scroll = true, footer, fullWidth, chi
   );
   return (
     <KeyboardAvoidingView
-      role={Platform.OS === 'web' ? 'main' : undefined}
+      role={sidebar ? 'navigation' : 'main'}
       behavior="padding"
       keyboardVerticalOffset={floating ? insets.top + 10 : frame.y}
       style={[

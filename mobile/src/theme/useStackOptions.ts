@@ -1,3 +1,4 @@
+import { useIsWide } from '@/src/hooks/useIsWide';
 import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 import { useColors } from '@/src/theme/useColors';
 
@@ -8,12 +9,14 @@ const LIVE_ROUTE = /(^|\/)live$/;
 export function useStackOptions() {
   const colors = useColors();
   const reducedMotion = useReducedMotion();
+  // In the split view the sidebar must stand still while the detail changes.
+  const stillRoute = useIsWide() ? 'competitions/[id]' : null;
   return ({ route }: { route: { name: string } }) =>
     ({
       headerShown: false,
       contentStyle: { backgroundColor: colors.canvas },
       presentation: SHEET_ROUTE.test(route.name) ? 'modal' : 'card',
       gestureEnabled: !LIVE_ROUTE.test(route.name),
-      animation: reducedMotion ? 'none' : 'default',
+      animation: reducedMotion || route.name === stillRoute ? 'none' : 'default',
     }) as const;
 }

@@ -1,0 +1,3 @@
+export function openWebsite(url: string): void {
+  window.open(url, '_blank', 'noopener');
+}
