@@ -1,0 +1,1 @@
+export { NewCompetition as default } from '@/src/competitions/NewCompetition';
