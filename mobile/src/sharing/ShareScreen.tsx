@@ -1,0 +1,20 @@
+import { ConnectionBanner } from '@/src/api/ConnectionBanner';
+import { useLiveShow } from '@/src/api/useShow';
+import { hubOf } from '@/src/competitions/routes';
+import { Screen } from '@/src/components/Screen';
+import { ErrorState, LoadingState } from '@/src/components/States';
+import { LinkSection } from '@/src/sharing/LinkSection';
+import { useLinks } from '@/src/sharing/useLinks';
+
+export function ShareScreen() {
+  const { competitionId } = useLiveShow();
+  const { links, failure, retry, regenerate } = useLinks();
+  return (
+    <Screen sheet title="Share" backTo={hubOf(competitionId)} banner={<ConnectionBanner />}>
+      {links?.map((link) => (
+        <LinkSection key={link.kind} link={link} regenerate={() => regenerate(link)} />
+      ))}
+      {!links && (failure ? <ErrorState message={failure.message} onRetry={retry} /> : <LoadingState />)}
+    </Screen>
+  );
+}
