@@ -50,7 +50,7 @@ export function chainOf(show: Show, round: Round): Round[] {
 }
 
 /** Looks up stage names by participant id. Make it once for a list. */
-export function stageNames(show: Show): (participantId: string) => string {
+export function stageNames(show: Pick<Show, 'participants'>): (participantId: string) => string {
   const names = new Map(show.participants.map(({ id, stageName }) => [id, stageName]));
   return (participantId) => names.get(participantId) ?? '';
 }
