@@ -136,3 +136,10 @@ test('a text selection pages through its sections, and follows them when the poe
   evening.call('updateParticipant', participantId, { sections: ['new', 'one', 'two', 'three!'] });
   assert.equal(scene().text, 'three!');
 });
+
+test('a limit set before the first performer is called holds when the round starts', () => {
+  const evening = new Evening('AB');
+  evening.display({ timerLimitSec: 120 });
+  evening.display({ view: 'performer', performanceId: evening.performance('A').id });
+  assert.equal(evening.show.display.timerLimitSec, 120);
+});

@@ -11,7 +11,7 @@ import {
   runningRound,
   sectionsOf,
 } from '../show/lookup';
-import { nextPerformance, standingsRound } from '../show/progress';
+import { goLiveTarget, nextPerformance, standingsRound } from '../show/progress';
 import type { DisplayInput, DisplayPatch } from './messages';
 import { repairDisplay, showsStandings } from './repair';
 import { hasTime, paused, stoppedAt } from './timer';
@@ -86,12 +86,15 @@ function turnTo(show: Show, sectionIndex: number): Show {
   return amendDisplay(show, { sectionIndex });
 }
 
-/** The limit belongs to the running round, whose overtime rule and follow-up go by it. */
+/** The limit belongs to the round that runs or is about to: its overtime rule and follow-up go by it. */
 function setLimit(show: Show, timeLimitSec: number): Show {
-  const round = runningRound(show);
-  return amendDisplay(round ? amendRound(show, round.id, { timeLimitSec }) : show, {
-    timerLimitSec: timeLimitSec,
-  });
+  const round = goLiveTarget(show)?.round;
+  return amendDisplay(
+    round && round.status !== 'ended' ? amendRound(show, round.id, { timeLimitSec }) : show,
+    {
+      timerLimitSec: timeLimitSec,
+    },
+  );
 }
 
 function pause(show: Show, now: number): Show {
