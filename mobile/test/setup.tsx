@@ -17,3 +17,22 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
   notificationAsync: jest.fn(),
 }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItem: (key) => keychain.get(key) ?? null,
+    setItem: (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  const window = { width: 375, height: 667, scale: 2, fontScale: 1 };
+  require('react-native').Dimensions.set({ window, screen: window });
+  await require('@react-native-async-storage/async-storage').clear();
+});
