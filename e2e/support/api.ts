@@ -20,13 +20,14 @@ export type LinkSession = { token: string; competitionId: string };
 /** The REST API as one session sees it. Any answer but a success is thrown as a `Refusal`. */
 export function apiFor(url: string, token?: string, timeoutMs = 30_000) {
   async function request<Answer>(method: string, path: string, body?: unknown): Promise<Answer> {
+    const asJson = body !== undefined && !(body instanceof Blob);
     const response = await fetch(url + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(asJson && { 'content-type': 'application/json' }),
       },
-      body: JSON.stringify(body),
+      body: asJson ? JSON.stringify(body) : body,
       signal: AbortSignal.timeout(timeoutMs),
     });
     if (!response.ok) throw new Refusal(response.status, await response.json());
