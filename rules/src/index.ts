@@ -27,6 +27,7 @@ export { restoreShow } from './show/settle';
 export type * from './show/stored';
 export * from './standings/cut';
 export * from './standings/final';
+export * from './standings/resultSheet';
 export * from './text/format';
 export * from './text/paste';
 export { advancingIfShared, TIE_METHOD_LABELS, whyMethodCannotHelp, xCount } from './ties/methods';
