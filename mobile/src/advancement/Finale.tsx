@@ -7,6 +7,7 @@ import { useCall, useIsOffline, useRole } from '@/src/api/useShow';
 import { useWrite } from '@/src/api/useWrite';
 import { Button } from '@/src/components/Button';
 import { useNotice } from '@/src/components/Notices';
+import { useSettling } from '@/src/hooks/useSettling';
 
 type Props = { show: Show; round: Round };
 
@@ -46,6 +47,7 @@ function FinishButton({ show, round }: Props) {
   const { run, busy } = useWrite();
   const { id, name, status } = show.competition;
   const finished = status === 'finished';
+  const settling = useSettling(finished);
   const unsettled = blockingTies(round).length > 0 || chainOf(show, round).some(({ outOfDate }) => outOfDate);
 
   async function toggle() {
@@ -59,7 +61,7 @@ function FinishButton({ show, round }: Props) {
       icon={finished ? 'undo' : undefined}
       label={finished ? 'Undo finish' : 'Finish competition'}
       busy={busy}
-      disabled={offline}
+      disabled={offline || settling}
       disabledReason={unsettled && !finished ? 'The winner is not decided yet.' : null}
       onPress={toggle}
     />

@@ -10,6 +10,7 @@ import { Pills } from '@/src/components/Pills';
 import { ReorderList } from '@/src/components/reorder/ReorderList';
 import { Screen } from '@/src/components/Screen';
 import { Section } from '@/src/components/Section';
+import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import { useGoBack } from '@/src/hooks/useGoBack';
 
 type Props = { show: Show; round: Round };
@@ -23,9 +24,14 @@ export function ApplauseOrdering({ show, round }: Props) {
   const groups = [...new Set(competing(round).map(({ groupName }) => groupName))];
   const [chosen, choose] = useState(() => groups.find((name) => !isRanked(round, name)));
   const group = groups.find((name) => name === chosen) ?? groups[0] ?? null;
-  const { orderOf, arrange, save, busy } = useApplauseOrder(round, ([unsaved]) =>
-    unsaved === undefined ? close() : choose(unsaved),
-  );
+  const { orderOf, arrange, save, busy, hasUnsaved } = useApplauseOrder(round, onSettled);
+  const release = useDiscardGuard(hasUnsaved);
+
+  function onSettled([unsaved]: (string | null)[]) {
+    if (unsaved !== undefined) return choose(unsaved);
+    release();
+    close();
+  }
 
   return (
     <Screen

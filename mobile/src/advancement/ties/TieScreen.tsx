@@ -8,6 +8,7 @@ import { TieSheet } from '@/src/advancement/ties/TieSheet';
 import { useShowRoutes } from '@/src/advancement/useShowRoutes';
 import { useShow } from '@/src/api/useShow';
 import { EmptyState } from '@/src/components/States';
+import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import { useGoBack } from '@/src/hooks/useGoBack';
 
 type Props = { tieGroupId: string };
@@ -18,13 +19,17 @@ export function TieScreen({ tieGroupId }: Props) {
   const [draft, setDraft] = useState<TieDraft | null>(null);
   const tie = findTieGroup(show, tieGroupId);
   const close = useGoBack(tie ? routes.advancement(tie.roundId) : routes.live);
+  const gone = !tie || getRound(show, tie.roundId).status !== 'ended';
+  const release = useDiscardGuard(!gone && draft !== null && draft.votes.length + draft.order.length > 0);
 
   function onDecided({ status }: TieGroup) {
     setDraft(null);
-    if (status === 'resolved') close();
+    if (status === 'open') return;
+    release();
+    close();
   }
 
-  if (!tie || getRound(show, tie.roundId).status !== 'ended') {
+  if (gone) {
     return (
       <TieSheet>
         <EmptyState
