@@ -7,6 +7,7 @@
     <meta name="description" content="Run a live poetry slam from your phone." />
     <title>Slam Scoring</title>
     <link rel="icon" href="/src/common/icon.svg?no-inline" />
+    <script type="module" src="/src/site/main.tsx"></script>
   </head>
   <body></body>
 </html>

@@ -6,3 +6,4 @@ export { admitProjector, LAPTOP, PHONE, signIn } from './devices';
 export { expectAccessible, test } from './fixtures';
 export { projectorView } from './projectorView';
 export { marksFor } from './seed';
+export { signInOnWebsite } from './website';

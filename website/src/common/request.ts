@@ -24,7 +24,8 @@ function unreachable(): never {
 /** Resolves only to a successful response. Anything else throws a failure whose message can be shown. */
 export async function request(path: string, { method, token, body }: RequestOptions = {}): Promise<Response> {
   const headers = new Headers(token ? { authorization: `Bearer ${token}` } : {});
-  if (body) headers.set('content-type', body instanceof Blob ? body.type : 'application/json');
+  if (body)
+    headers.set('content-type', body instanceof Blob ? 'application/octet-stream' : 'application/json');
   const response = await fetch(path, {
     method,
     headers,
