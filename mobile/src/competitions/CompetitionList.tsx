@@ -24,8 +24,12 @@ export function CompetitionList({ beside }: Props) {
   const { data, error, isFetching, refetch } = useCompetitions();
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   const create = () => router.push('/competitions/new');
-  const open = (id: string) =>
-    id !== beside?.id && (beside ? router.replace(hubOf(id)) : router.push(hubOf(id)));
+  function open(id: string) {
+    if (id === beside?.id) return;
+    // `replace` would act inside the open competition's own stack, and keep its id.
+    if (beside) router.dismissTo('/');
+    router.push(hubOf(id));
+  }
   const competitions = data?.map((competition) => (competition.id === beside?.id ? beside : competition));
 
   return (
