@@ -1,9 +1,11 @@
-import { finalStandings, findRound, type Round, type Show } from '@slam/rules';
+import { finalStandings, findRound, followUpOf, isLastRound, type Round, type Show } from '@slam/rules';
+import { useState } from 'react';
 
+import { AdvanceCountDialog } from '@/src/advancement/AdvanceCountDialog';
 import { MissingRound } from '@/src/advancement/MissingRound';
 import { NextStep } from '@/src/advancement/NextStep';
 import { RoundActions } from '@/src/advancement/RoundActions';
-import { isLastRound, RoundResults } from '@/src/advancement/RoundResults';
+import { RoundResults } from '@/src/advancement/RoundResults';
 import { useShowRoutes } from '@/src/advancement/useShowRoutes';
 import { ConnectionBanner } from '@/src/api/ConnectionBanner';
 import { useShow } from '@/src/api/useShow';
@@ -27,6 +29,8 @@ function headingOf(show: Show, round: Round): { title: string; subtitle?: string
 export function AdvancementScreen({ roundId }: Props) {
   const show = useShow();
   const routes = useShowRoutes();
+  const [counting, setCounting] = useState(false);
+  const changeCount = () => setCounting(true);
   const round = findRound(show, roundId);
   if (!round)
     return <MissingRound title="Advancement" message="This round does not exist, or was deleted." />;
@@ -37,10 +41,13 @@ export function AdvancementScreen({ roundId }: Props) {
       {...headingOf(show, round)}
       backTo={routes.live}
       banner={<ConnectionBanner />}
-      right={<RoundActions show={show} round={round} />}
+      right={<RoundActions show={show} round={round} onChangeCount={changeCount} />}
       footer={<NextStep show={show} round={round} />}
     >
-      <RoundResults show={show} round={round} />
+      <RoundResults show={show} round={round} onChangeCount={changeCount} />
+      {counting && !followUpOf(show, round) && (
+        <AdvanceCountDialog show={show} round={round} onClose={() => setCounting(false)} />
+      )}
     </Screen>
   );
 }

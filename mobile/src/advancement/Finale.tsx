@@ -5,7 +5,7 @@ import { useProjectRound } from '@/src/advancement/useProjectRound';
 import { useShowRoutes } from '@/src/advancement/useShowRoutes';
 import { useCall, useIsOffline, useRole } from '@/src/api/useShow';
 import { useWrite } from '@/src/api/useWrite';
-import { Button } from '@/src/components/Button';
+import { Button, type ButtonKind } from '@/src/components/Button';
 import { useNotice } from '@/src/components/Notices';
 import { useSettling } from '@/src/hooks/useSettling';
 
@@ -35,12 +35,14 @@ export function Finale({ show, round }: Props) {
         />
       )}
       {next && next !== round && <Button kind={kind} label={`Continue with ${next.name}`} onPress={goOn} />}
-      {role === 'organizer' && (!next || next === round) && <FinishButton show={show} round={round} />}
+      {role === 'organizer' && (!next || next === round) && (
+        <FinishButton show={show} round={round} kind={kind} />
+      )}
     </>
   );
 }
 
-function FinishButton({ show, round }: Props) {
+function FinishButton({ show, round, kind }: Props & { kind: ButtonKind }) {
   const call = useCall();
   const offline = useIsOffline();
   const notify = useNotice();
@@ -57,7 +59,7 @@ function FinishButton({ show, round }: Props) {
 
   return (
     <Button
-      kind="secondary"
+      kind={finished ? 'secondary' : kind}
       icon={finished ? 'undo' : undefined}
       label={finished ? 'Undo finish' : 'Finish competition'}
       busy={busy}

@@ -1,8 +1,6 @@
-import { followUpOf, type Round, type Show } from '@slam/rules';
+import { followUpOf, isLastRound, type Round, type Show } from '@slam/rules';
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 
-import { AdvanceCountDialog } from '@/src/advancement/AdvanceCountDialog';
 import { useMenu } from '@/src/advancement/useMenu';
 import { useProjectRound } from '@/src/advancement/useProjectRound';
 import { useShowRoutes } from '@/src/advancement/useShowRoutes';
@@ -10,10 +8,10 @@ import { useCall, useIsOffline } from '@/src/api/useShow';
 import { useWrite } from '@/src/api/useWrite';
 import { RoundButton } from '@/src/components/RoundButton';
 
-type Props = { show: Show; round: Round };
+type Props = { show: Show; round: Round; onChangeCount: () => void };
 
 /** The header's buttons: these standings to the projector, and the round's menu. */
-export function RoundActions({ show, round }: Props) {
+export function RoundActions({ show, round, onChangeCount }: Props) {
   const router = useRouter();
   const routes = useShowRoutes();
   const call = useCall();
@@ -21,7 +19,6 @@ export function RoundActions({ show, round }: Props) {
   const openMenu = useMenu();
   const { run } = useWrite();
   const { projected, project } = useProjectRound(round, 'interim');
-  const [counting, setCounting] = useState(false);
   const ranked = round.type !== 'unscored';
   const followUp = followUpOf(show, round);
   const others = show.rounds.filter(
@@ -44,7 +41,7 @@ export function RoundActions({ show, round }: Props) {
         ranked && {
           label: 'Change number who advance',
           disabled: offline || Boolean(followUp),
-          onPress: () => setCounting(true),
+          onPress: onChangeCount,
         },
         round.status === 'ended' && {
           label: 'Reopen round',
@@ -60,7 +57,7 @@ export function RoundActions({ show, round }: Props) {
 
   return (
     <>
-      {ranked && (
+      {ranked && !isLastRound(round) && (
         <RoundButton
           label={projected ? 'On projector' : 'Show on projector'}
           text={projected ? 'On projector' : 'Show on projector'}
@@ -70,9 +67,6 @@ export function RoundActions({ show, round }: Props) {
         />
       )}
       <RoundButton label="More" icon="more" onPress={showMenu} />
-      {counting && !followUp && (
-        <AdvanceCountDialog show={show} round={round} onClose={() => setCounting(false)} />
-      )}
     </>
   );
 }

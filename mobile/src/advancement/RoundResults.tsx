@@ -1,20 +1,17 @@
-import { blockingTies, chainOf, followUpOf, type Round, type Show } from '@slam/rules';
+import { blockingTies, chainOf, followUpOf, isLastRound, type Round, type Show } from '@slam/rules';
 
 import { LineupNotice } from '@/src/advancement/LineupNotice';
 import { ChainStandings } from '@/src/advancement/standings/ChainStandings';
 import { RoundStandings } from '@/src/advancement/standings/RoundStandings';
 import { TieList } from '@/src/advancement/ties/TieList';
+import { Row } from '@/src/components/Row';
 import { Section } from '@/src/components/Section';
 import { EmptyState } from '@/src/components/States';
 
-type Props = { show: Show; round: Round };
-
-export function isLastRound({ status, advanceCount, type }: Round): boolean {
-  return status === 'ended' && advanceCount === 0 && type !== 'unscored';
-}
+type Props = { show: Show; round: Round; onChangeCount: () => void };
 
 /** Whatever holds up the show comes first, so that a long list cannot push it out of sight. */
-export function RoundResults({ show, round }: Props) {
+export function RoundResults({ show, round, onChangeCount }: Props) {
   if (round.type === 'unscored')
     return (
       <EmptyState
@@ -35,8 +32,21 @@ export function RoundResults({ show, round }: Props) {
   const stale = [followUpOf(show, round) ?? [], chainOf(show, round)]
     .flat()
     .filter(({ outOfDate }) => outOfDate);
+  // A new round has no cut until one is set, so this one may only look like the last.
+  const mayLackCut = isLastRound(round) && !round.parentRoundId && show.competition.status !== 'finished';
   return (
     <>
+      {mayLackCut && (
+        <Section>
+          <Row
+            icon="people"
+            title="Not the last round?"
+            subtitle="Choose how many advance."
+            chevron
+            onPress={onChangeCount}
+          />
+        </Section>
+      )}
       {stale.map((other) => (
         <Section bare key={other.id} title={other.name}>
           <LineupNotice round={other} />

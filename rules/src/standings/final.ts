@@ -13,6 +13,11 @@ export type FinalStandings = {
   winnerIds: string[];
 };
 
+/** An ended round with places that nobody advances from: the end of its chain. */
+export function isLastRound({ status, advanceCount, type }: Round): boolean {
+  return status === 'ended' && advanceCount === 0 && type !== 'unscored';
+}
+
 export function finalStandings(show: Show, last: Round): FinalStandings {
   const chain = chainOf(show, last);
   const rows: FinalRow[] = [];
@@ -37,10 +42,7 @@ export function finalStandings(show: Show, last: Round): FinalStandings {
   for (const round of chain) list(round, unlisted(round), null);
 
   const provisional =
-    last.status !== 'ended' ||
-    last.advanceCount > 0 ||
-    blockingTies(last).length > 0 ||
-    chain.some((round) => round.outOfDate !== null);
+    !isLastRound(last) || blockingTies(last).length > 0 || chain.some((round) => round.outOfDate !== null);
   const winners = provisional ? [] : rows.filter((row) => row.place === 1 && row.roundId === last.id);
   return { rows, provisional, winnerIds: winners.map(({ participantId }) => participantId) };
 }

@@ -1,9 +1,12 @@
 import { getTieGroup, type ResolutionInput, type Show, type TieGroup } from '@slam/rules';
+import { StyleSheet, View } from 'react-native';
 
+import { layout } from '@/constants/layout';
 import type { TiePreview } from '@/src/advancement/ties/draft';
 import { excessOfSharing, tieOutcome } from '@/src/advancement/ties/words';
 import { useIsOffline, useRole } from '@/src/api/useShow';
 import { Button } from '@/src/components/Button';
+import { Separator } from '@/src/components/Separator';
 import { Text } from '@/src/components/Text';
 
 type Props = {
@@ -21,6 +24,9 @@ export function ConfirmBar({ tie, preview, busy, onConfirm }: Props) {
   const excess = after && input.exceedAdvanceCount ? `${excessOfSharing(after, tie)}.` : null;
   return (
     <>
+      <View style={styles.rule}>
+        <Separator />
+      </View>
       {after && (
         <Text testID="tie-preview" aria-live="polite" variant="headline" center numberOfLines={3}>
           {excess ?? tieOutcome(after, getTieGroup(after, tie.id))}
@@ -36,3 +42,7 @@ export function ConfirmBar({ tie, preview, busy, onConfirm }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  rule: { marginTop: -8, marginBottom: 2, marginHorizontal: -layout.gutter },
+});

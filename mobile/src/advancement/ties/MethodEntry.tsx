@@ -38,6 +38,7 @@ export function MethodEntry({ show, tie, draft, onChange }: Props) {
         <Section title="Sum of all marks">
           {getRound(show, tie.roundId)
             .standings.filter((row) => tie.contenderIds.includes(row.performanceId))
+            .sort((a, b) => (b.rawSumTenths ?? 0) - (a.rawSumTenths ?? 0))
             .map(({ performanceId, rawSumTenths }) => (
               <Row key={performanceId} title={nameOf(performanceId)} value={formatTenths(rawSumTenths)} />
             ))}

@@ -31,6 +31,7 @@ export function OpenTie({ show, tie, draft, onChange, onDecided }: Props) {
   const preview = draft
     ? previewResolution(show, tie, resolutionOf(draft, tie))
     : { obstacle: 'Choose a method.' };
+  const result = preview.after && getTieGroup(preview.after, tie.id);
   const change = draft && !busy && changeSince(show, draft.base, current);
   const choose = (method: TieMethod) => onChange({ base: tie, order: [], votes: [], ...draft, method });
   const partial = tie.steps.length > 0;
@@ -66,8 +67,8 @@ export function OpenTie({ show, tie, draft, onChange, onDecided }: Props) {
           tie={tie}
         />
       )}
-      {preview.after && (
-        <TieRows title="Preview" show={preview.after} tie={getTieGroup(preview.after, tie.id)} />
+      {preview.after && result?.status === 'resolved' && (
+        <TieRows title="Preview" show={preview.after} tie={result} />
       )}
       {partial && !draft && (
         <Section>

@@ -50,6 +50,11 @@ export function XoGrid({ title, performers, jurySize, votes, onPress }: Props) {
                     >
                       {mark ?? juror}
                     </Text>
+                    {mark && (
+                      <Text color={INK[mark]} allowFontScaling={false} style={styles.juror}>
+                        {juror}
+                      </Text>
+                    )}
                   </View>
                 </Touchable>
               );
@@ -77,6 +82,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  juror: { position: 'absolute', top: 2, left: 4, fontSize: 10 },
   X: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
   O: { borderColor: colors.pill, backgroundColor: colors.pill },
 }));

@@ -26,20 +26,18 @@ export function tieStakes({ atCutoff, performanceIds, seats }: TieGroup): string
   return atCutoff ? `${performers}, ${countOf(seats, 'place')}` : performers;
 }
 
-/** "Poet B advances. Poet C and Poet D are out." */
+/** The answer to the tie's question, such as "Poet B advances." */
 export function tieOutcome(show: Show, tie: TieGroup): string {
   const nameOf = performerNames(show);
   const say = (ids: string[], one: string, many: string) =>
-    ids.length === 0 ? '' : `${listInWords(ids.map(nameOf))} ${ids.length === 1 ? one : many}.`;
+    `${listInWords(ids.map(nameOf))} ${ids.length === 1 ? one : many}.`;
   if (tie.status === 'open') return say(tie.contenderIds, 'is still level', 'are still level');
 
   if (tie.atCutoff) {
-    const rows = getRound(show, tie.roundId).standings.filter((row) =>
-      tie.performanceIds.includes(row.performanceId),
+    const advancing = getRound(show, tie.roundId).standings.flatMap(({ performanceId, outcome }) =>
+      outcome === 'advances' && tie.performanceIds.includes(performanceId) ? performanceId : [],
     );
-    const those = (outcome: string) =>
-      rows.flatMap((row) => (row.outcome === outcome ? row.performanceId : []));
-    return `${say(those('advances'), 'advances', 'advance')} ${say(those('out'), 'is out', 'are out')}`.trim();
+    return say(advancing, 'advances', 'advance');
   }
   const [first = []] = tiersOf(tie);
   return tie.decidesWinner
