@@ -84,6 +84,7 @@ test('the cursor and the fullscreen button show only while the pointer moves', a
   await page.keyboard.press('f');
   await page.waitForFunction(() => document.fullscreenElement === null);
   await expect(page.getByRole('main')).toHaveCSS('cursor', 'none');
+  await expect(page.getByRole('complementary')).toHaveCSS('opacity', '0');
 });
 
 test('the screen is kept awake, again after each return to the tab', async ({ seed, openProjector }) => {

@@ -101,3 +101,13 @@ test('a running timer redraws the clock and nothing else', async ({ seed, organi
   );
   expect(redrawn).toEqual(['timer', 'timer']);
 });
+
+test('a first visit loads at most 35 kB', async ({ seed, openProjector }) => {
+  const page = await openProjector((await seed()).id);
+  await expect(projectorView(page).heading).toHaveText('Spring Slam');
+  const sizes = await page.evaluate(() =>
+    performance.getEntries().flatMap(({ transferSize }) => transferSize || []),
+  );
+  expect(sizes.length).toBeGreaterThan(1);
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(35_000);
+});

@@ -25,6 +25,7 @@ export function ScreenControls() {
       hiding = setTimeout(() => setAttended(false), HIDE_AFTER_MS);
     }
     function onKey({ key, ctrlKey, metaKey }: KeyboardEvent) {
+      if (key === 'Tab') reveal();
       if (key.toLowerCase() === 'f' && !ctrlKey && !metaKey) toggleFullscreen();
     }
     const listening = new AbortController();

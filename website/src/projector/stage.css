@@ -111,8 +111,7 @@
   cursor: none;
   transition: opacity 180ms;
 
-  &[data-attended],
-  &:has(:focus-visible) {
+  &[data-attended] {
     opacity: 1;
     cursor: default;
   }

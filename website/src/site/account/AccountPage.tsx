@@ -17,6 +17,9 @@ import { PASSWORD_HINT } from './SignUpForm';
 type Props = { api: Api; session: Session; onChange: (session: Session | null) => void };
 
 export function AccountPage({ api, session, onChange }: Props) {
+  // Tells a password manager which account the password fields belong to.
+  const username = <input type="email" autocomplete="username" value={session.user.email} readOnly hidden />;
+
   async function rename(values: object) {
     onChange({
       ...session,
@@ -60,12 +63,14 @@ export function AccountPage({ api, session, onChange }: Props) {
         footnote="A new password signs you out on every other device, and in the app."
       >
         <Form submitLabel="Change password" doneMessage="Changed" onSubmit={changePassword}>
+          {username}
           <TextField name="currentPassword" label="Current password" kind="password" />
           <TextField name="password" label="New password" kind="newPassword" hint={PASSWORD_HINT} />
         </Form>
       </Section>
       <Section title="Delete account" footnote="All your competitions, scores and links are deleted with it.">
         <Form submitLabel="Delete account" destructive onSubmit={deleteAccount}>
+          {username}
           <TextField name="password" label="Your password" kind="password" />
         </Form>
       </Section>

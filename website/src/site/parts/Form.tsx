@@ -19,11 +19,16 @@ type Props = {
 
 export function Form({ onSubmit, submitLabel, doneMessage, unsaved, destructive, children }: Props) {
   const form = useRef<HTMLFormElement>(null);
+  const focusedAtSubmit = useRef<Element | null>(null);
   const { busy, done, failure, run } = useAction();
   const fields = failure?.body.fields ?? {};
   const shownAtField = Object.keys(fields).some((name) => form.current?.elements.namedItem(name));
 
-  useEffect(() => form.current?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus(), [failure]);
+  useEffect(() => {
+    if (busy) return;
+    const next = form.current?.querySelector('[aria-invalid=true]') ?? focusedAtSubmit.current;
+    if (next instanceof HTMLElement) next.focus();
+  }, [busy, failure]);
 
   useEffect(() => {
     if (!unsaved) return;
@@ -39,6 +44,7 @@ export function Form({ onSubmit, submitLabel, doneMessage, unsaved, destructive,
       noValidate
       onSubmit={(event) => {
         event.preventDefault();
+        focusedAtSubmit.current = document.activeElement;
         const element = event.currentTarget;
         void run(() => onSubmit(Object.fromEntries(new FormData(element)), element));
       }}

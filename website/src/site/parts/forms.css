@@ -13,7 +13,7 @@ textarea {
   width: 100%;
   min-height: 44px;
   padding: 0.5rem 0.7rem;
-  border: 1px solid var(--separator);
+  border: 1px solid #8e8e93;
   border-radius: 10px;
   background: var(--cell);
   resize: vertical;
