@@ -20,8 +20,7 @@ export async function addUser(trx: Db, fields: Omit<Tables['users'], 'id' | 'cre
     .onConflict((taken) => taken.column('email').doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!row)
-    throw invalid({ email: 'There is an account with this e-mail address already. Sign in instead.' });
+  if (!row) throw invalid({ email: 'There is an account with this e-mail address already.' });
   return userFrom(row);
 }
 

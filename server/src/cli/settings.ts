@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -39,6 +40,12 @@ function logLevelFrom(text: string): string {
   throw new SetupError(`LOG_LEVEL is one of ${LOG_LEVELS.join(', ')}, not "${text}".`);
 }
 
+function proxiesFrom(text: string): string {
+  const isAddressOrRange = (entry: string) => isIP(entry.trim().replace(/\/\d+$/, '')) > 0;
+  if (text.split(',').every(isAddressOrRange)) return text;
+  throw new SetupError(`TRUST_PROXY lists addresses or ranges, such as 127.0.0.1,10.0.0.0/8, not "${text}".`);
+}
+
 export function readSettings(args: string[], env: NodeJS.ProcessEnv) {
   const { values: flags, positionals } = parseFlags(args);
   const options: ServerOptions = {
@@ -49,7 +56,7 @@ export function readSettings(args: string[], env: NodeJS.ProcessEnv) {
     databaseUrl: env.DATABASE_URL || undefined,
     publicUrl: env.PUBLIC_URL || undefined,
     host: env.LISTEN_HOST || undefined,
-    trustProxy: env.TRUST_PROXY || undefined,
+    trustProxy: env.TRUST_PROXY ? proxiesFrom(env.TRUST_PROXY) : undefined,
     logLevel: logLevelFrom(env.LOG_LEVEL || 'warn'),
   };
   return { options, flags, positionals };

@@ -1,4 +1,5 @@
 import { competitionInput, competitionRecord } from '@slam/rules';
+import { create as attachment } from 'content-disposition';
 import * as z from 'zod';
 
 import { route } from '../http/route';
@@ -6,8 +7,9 @@ import type { Services } from '../services';
 import { competitionFrom } from '../shows/rows';
 import { lockShow } from '../shows/lock';
 import { createCompetition } from './create';
+import { resultsCsv } from './resultsCsv';
 
-export function competitionRoutes({ database, guards, live }: Services) {
+export function competitionRoutes({ database, guards, live, shows }: Services) {
   return [
     route({
       method: 'GET',
@@ -45,6 +47,20 @@ export function competitionRoutes({ database, guards, live }: Services) {
           await lockShow(trx, competitionId);
           await trx.deleteFrom('competitions').where('id', '=', competitionId).execute();
         });
+      },
+    }),
+    route({
+      method: 'GET',
+      path: '/competitions/:id/results.csv',
+      summary: 'Download every mark, total, place and tie method',
+      guard: guards.owner,
+      download: ['text/csv'],
+      async handle({ caller, reply }) {
+        const show = await shows.read(caller.competitionId);
+        const { name, date } = show.competition;
+        const fileName = `${name.replace(/[\\/]/g, '-')} ${date}.csv`;
+        reply.type('text/csv; charset=utf-8').header('content-disposition', attachment(fileName));
+        return resultsCsv(show);
       },
     }),
   ];

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -38,5 +39,20 @@ export async function openDatabase(
     if (error instanceof SetupError) throw error;
     const name = databaseUrl ? 'the database at DATABASE_URL' : file;
     throw new SetupError(`Cannot open ${name}: ${errorMessage(error)}`, { cause: error });
+  }
+}
+
+/** For commands that would otherwise work on a new, empty database after a slip in `--data`. */
+export async function openExisting(storage: Storage): Promise<Database> {
+  if (storage.databaseUrl || existsSync(join(storage.dataDir, DATABASE_FILE))) return openDatabase(storage);
+  throw new SetupError(`There is no database in ${storage.dataDir}. Name the server's folder with --data.`);
+}
+
+export async function closeAfter<T>(opening: Promise<Database>, use: (database: Database) => Promise<T>) {
+  const database = await opening;
+  try {
+    return await use(database);
+  } finally {
+    await database.close();
   }
 }

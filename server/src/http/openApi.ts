@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { version } from '../../package.json';
+import { version } from '../../../package.json';
 import type { Access, Route } from './route';
 
 const WHO: Record<Access, string> = {
