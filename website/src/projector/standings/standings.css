@@ -1,5 +1,5 @@
 .standings {
-  --gutter: calc(4 * var(--u));
+  --gutter: 3.5vw;
 
   display: flex;
   flex-direction: column;
@@ -126,6 +126,7 @@
   min-width: 2ch;
   margin-right: 0.15em;
   color: var(--secondary);
+  font-weight: 600;
   text-align: right;
 }
 

@@ -35,6 +35,7 @@
 
   .words {
     min-width: 7em;
+    padding-left: 0.8rem;
     overflow-wrap: anywhere;
     text-align: left;
   }
