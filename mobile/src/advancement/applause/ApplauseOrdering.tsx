@@ -63,7 +63,7 @@ export function ApplauseOrdering({ show, round }: Props) {
         }
       >
         <ReorderList
-          key={group}
+          arrowsOnly
           items={orderOf(group).map((id) => ({ id, title: nameOf(id) }))}
           onChange={(order) => arrange(group, order)}
         />

@@ -50,7 +50,7 @@ export function StandingRow({ row, name, hasTotal, notes = [], onPress }: Props)
       onPress={onPress}
       leading={
         <Text variant="figure" color="secondary" style={styles.place}>
-          {row.place ?? '–'}
+          {row.place}
         </Text>
       }
       trailing={

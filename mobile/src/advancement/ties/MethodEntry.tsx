@@ -19,6 +19,8 @@ export function MethodEntry({ show, tie, draft, onChange }: Props) {
       return (
         <Section title={draft.method === 'applause' ? 'Loudest applause first' : 'Drag the best to the top'}>
           <ReorderList
+            key={draft.method}
+            arrowsOnly={draft.method === 'applause'}
             items={named(keepOrder(draft.order, tie.contenderIds))}
             onChange={(order) => onChange({ ...draft, order })}
           />

@@ -13,14 +13,17 @@ type Props = {
   /** Turns on the swipe actions: to top, to end and remove. */
   onRemove?: (id: string) => void;
   disabled?: boolean;
+  /** Leaves out dragging, and never fetches its libraries. */
+  arrowsOnly?: boolean;
 };
 
 // Dragging needs the animation and gesture libraries, a third of the web build. The arrows work without them.
 const loadDragging = () => import('@/src/components/reorder/DragList');
+const loadNothing = async () => undefined;
 
 /** Goes inside a `Section`. Its arrows are named "Move <title> up" and "Move <title> down". */
-export function ReorderList({ items, onChange, onPress, onRemove, disabled }: Props) {
-  const dragging = useOnDemand(loadDragging);
+export function ReorderList({ items, onChange, onPress, onRemove, disabled, arrowsOnly }: Props) {
+  const dragging = useOnDemand(arrowsOnly ? loadNothing : loadDragging);
   const renderRow = (item: ReorderItem, index: number, handle?: ReactNode) => (
     <ReorderRow
       key={item.id}
@@ -39,6 +42,7 @@ export function ReorderList({ items, onChange, onPress, onRemove, disabled }: Pr
       }}
     />
   );
-  if (!dragging || disabled) return <View>{items.map((item, index) => renderRow(item, index))}</View>;
+  if (!dragging || disabled)
+    return <View>{items.map((item, index) => renderRow(item, index, arrowsOnly ? false : undefined))}</View>;
   return <dragging.DragList items={items} renderRow={renderRow} onChange={onChange} />;
 }
