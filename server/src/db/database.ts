@@ -18,6 +18,7 @@ export type NoticeHandlers = {
 };
 
 export type Listener = {
+  connected(): boolean;
   /** Reaches all processes, this one included, in the order sent. Dropped while the connection is lost. */
   send(notice: Notice): void;
   close(): Promise<void>;

@@ -28,7 +28,7 @@ async function prepareFolder(dataDir: string): Promise<void> {
 
 export async function openDatabase(
   { dataDir, databaseUrl }: Storage,
-  onLost: (error: unknown) => void = console.error,
+  onLost: (error: unknown) => void = (error) => console.error(errorMessage(error)),
 ): Promise<Database> {
   const file = join(dataDir, DATABASE_FILE);
   try {

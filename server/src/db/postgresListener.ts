@@ -49,6 +49,7 @@ export async function listen(url: string, handlers: NoticeHandlers): Promise<Lis
 
   await connect();
   return {
+    connected: () => current !== undefined,
     send(notice) {
       const client = current;
       if (!client) return;

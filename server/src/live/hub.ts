@@ -11,6 +11,7 @@ import type { Audience, Room } from './room';
 import { createRooms } from './rooms';
 
 const BEAT_MS = 2000;
+const DEAF_BEATS = 3;
 /** Catches what no notice tells of: expired sessions, and a password reset from the command line on SQLite. */
 const RECHECK_MS = 30_000;
 
@@ -20,6 +21,7 @@ export type Hub = Awaited<ReturnType<typeof startHub>>;
 export async function startHub(database: Database, shows: ShowStore, log: FastifyBaseLogger) {
   const rooms = createRooms(database.db, shows, log);
   let listener: Listener | undefined;
+  let deafBeats = 0;
   const presence = createPresence(
     (notice) => listener?.send(notice),
     (id) => rooms.get(id)?.setProjectorCount(presence.count(id)),
@@ -48,7 +50,12 @@ export async function startHub(database: Database, shows: ShowStore, log: Fastif
 
   function beat() {
     presence.beat();
-    for (const room of rooms.all()) for (const connection of room.connections) connection.checkPulse();
+    deafBeats = listener?.connected() === false ? deafBeats + 1 : 0;
+    for (const connection of rooms.all().flatMap((room) => [...room.connections])) {
+      // A socket that goes on answering pings would look up to date, though changes no longer reach it.
+      if (deafBeats >= DEAF_BEATS) connection.close('tryAgain');
+      else connection.checkPulse();
+    }
   }
 
   listener = await database.peers?.listen({ onNotice, onConnected, onLost: (error) => log.warn(error) });
