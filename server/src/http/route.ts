@@ -2,6 +2,8 @@ import { parseInput, type Endpoint } from '@slam/rules';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
+import { compress } from './compress';
+
 export type Request = FastifyRequest<{ Params: Record<string, string | undefined> }>;
 
 /** `organizer` owns the competition that the path leads to; `controller` adds the guests of its control link. */
@@ -50,6 +52,7 @@ export function route<Caller, Input, Output>(definition: Definition<Caller, Inpu
       async onRequest(request: Request) {
         callers.set(request, await guard.admit(request));
       },
+      onSend: method === 'GET' && !definition.download ? compress : [],
       async handler(request: Request, reply) {
         reply.header('cache-control', 'no-store');
         const input = parseInput(schema, request.body ?? {});
