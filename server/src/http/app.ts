@@ -15,6 +15,7 @@ export type HttpOptions = {
 /** Links carry their token in the path, and database errors quote values, so logs get neither. */
 const serializers = {
   req: ({ method, routeOptions, ip }: FastifyRequest) => ({ method, route: routeOptions.url, address: ip }),
+  path: () => undefined,
   err: (error: Error) => ({
     type: error.name,
     code: errorCode(error),
