@@ -138,3 +138,15 @@ test('a competition made again under the id of a deleted one starts empty', asyn
   await organizer.ok('POST', '/competitions', { ...SPRING_SLAM, id });
   assert.deepEqual((await organizer.call('getShow', id)).participants, []);
 });
+
+test('a show is sent compressed to a client that takes it', async () => {
+  const { id } = await runningShow(organizer, [...'ABCDEFGHIJKL']);
+  const read = (encoding) =>
+    clientOf(server.url, organizer.token, { 'accept-encoding': encoding }).request(
+      'GET',
+      `/competitions/${id}`,
+    );
+  const [packed, plain] = [await read('gzip'), await read('identity')];
+  assert.deepEqual(packed.body, plain.body);
+  assert.ok(Number(packed.headers.get('content-length')) < Number(plain.headers.get('content-length')) / 4);
+});
