@@ -8,14 +8,22 @@ export const PHONE = {
 } satisfies BrowserContextOptions;
 export const LAPTOP = { viewport: { width: 1024, height: 768 } } satisfies BrowserContextOptions;
 
-/** Signs in through the app's own screen, and leaves the page on Competitions. */
-export async function signIn(page: Page, { url, email, password }: Organizer, origin = url) {
-  await page.goto(`${origin}/app`);
+async function signInAt(page: Page, address: string, { email, password }: Organizer) {
+  await page.goto(address);
   await page.getByLabel('E-mail', { exact: true }).fill(email);
   const passwordField = page.getByLabel('Password', { exact: true });
   await passwordField.fill(password);
   await page.getByRole('button', { name: 'Sign in' }).click();
   await passwordField.waitFor({ state: 'hidden' });
+}
+
+/** Signs in through the app's own screen, and leaves the page on Competitions. */
+export function signIn(page: Page, organizer: Organizer, origin = organizer.url) {
+  return signInAt(page, `${origin}/app`, organizer);
+}
+
+export function signInOnWebsite(page: Page, organizer: Organizer, path = '/manage') {
+  return signInAt(page, organizer.url + path, organizer);
 }
 
 /** Opens the projector link and enters its PIN. */
