@@ -14,6 +14,8 @@ export type ButtonKind = keyof typeof INK;
 
 type Props = {
   label: string;
+  /** A second, smaller line, such as whom the button acts on. */
+  detail?: string;
   onPress: () => void;
   kind?: ButtonKind;
   icon?: IconName;
@@ -39,7 +41,7 @@ export function Button({ label, onPress, kind = 'primary', icon, busy, disabledR
         </Text>
       ) : null}
       <Touchable
-        aria-label={props.accessibilityLabel ?? label}
+        aria-label={props.accessibilityLabel ?? [label, props.detail].join(' ').trim()}
         aria-busy={busy}
         disabled={disabled || busy}
         onPress={onPress}
@@ -50,15 +52,17 @@ export function Button({ label, onPress, kind = 'primary', icon, busy, disabledR
         ) : (
           icon && <Icon name={icon} size={18} color={ink} />
         )}
-        <Text
-          variant="headline"
-          color={ink}
-          center
-          numberOfLines={props.numberOfLines ?? 2}
-          style={styles.label}
-        >
-          {label}
-        </Text>
+        <View style={styles.label}>
+          {' '}
+          <Text variant="headline" color={ink} center numberOfLines={props.numberOfLines ?? 2}>
+            {label}
+          </Text>
+          {props.detail ? (
+            <Text variant="footnote" color={ink} center numberOfLines={1}>
+              {props.detail}
+            </Text>
+          ) : null}
+        </View>{' '}
       </Touchable>
     </View>
   );
