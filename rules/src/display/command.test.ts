@@ -143,3 +143,15 @@ test('a limit set before the first performer is called holds when the round star
   evening.display({ view: 'performer', performanceId: evening.performance('A').id });
   assert.equal(evening.show.display.timerLimitSec, 120);
 });
+
+test('under an overtime rule, calling the next performer keeps the time on a timer left running', () => {
+  const { evening, call } = onStage();
+  const overtime = { graceSec: 10, stepSec: 10, stepTenths: 5 };
+  evening.call('updateRound', evening.performance('A').roundId, { overtime });
+  evening.display({ timer: 'start' });
+  evening.now += 222_000;
+  call('B');
+  assert.equal(evening.performance('A').elapsedMs, 222_000);
+  evening.display({ undo: true });
+  assert.notEqual(evening.show.display.timerStartedAt, null);
+});

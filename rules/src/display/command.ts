@@ -48,12 +48,19 @@ function undo(show: Show): Show {
   return repairDisplay(amendDisplay(show, { ...stage, undo: null }));
 }
 
+/** An overtime rule needs the time of a poem that is not scored yet, also if nobody paused the timer. */
+function keepTime(show: Show, now: number): Show {
+  const { view, performanceId } = show.display;
+  const leaving = view === 'performer' ? findPerformance(show, performanceId) : undefined;
+  return leaving && !hasResult(leaving) && getRound(show, leaving.roundId).overtime ? pause(show, now) : show;
+}
+
 /** Calling up the first performer of a pending round starts it. */
 function callPerformer(before: Show, id: string, now: number): Show {
   const round = getRound(before, getPerformance(before, id).roundId);
   const show = round.status === 'pending' ? startRound(before, round.id) : before;
   if (id === show.display.performanceId) return show;
-  return amendDisplay(show, {
+  return amendDisplay(keepTime(show, now), {
     performanceId: id,
     sectionIndex: -1,
     ...stoppedAt(0),
