@@ -38,13 +38,14 @@ export function MainButtons({ remote, round, current, next }: Props) {
   const scoreIsDue = round.type === 'jury' ? current !== undefined && !hasResult(current) : !next;
   const scoreKind = scoreIsDue ? 'primary' : 'secondary';
   const nextName = next && nameOf(next.participantId);
-  const nextLabel = `${round.status === 'pending' ? 'First' : 'Next'}: ${nextName}`;
+  const nextLabel = round.status === 'pending' ? 'First up' : 'Next';
   return (
     <View style={styles.buttons}>
       {round.type === 'jury' && (
         <Button
           kind={scoreKind}
-          label={current ? `Score ${nameOf(current.participantId)}` : 'Score'}
+          label="Score"
+          detail={current && nameOf(current.participantId)}
           numberOfLines={1}
           disabled={!current}
           onPress={() => current && router.navigate(routes.score(current.id))}
@@ -63,6 +64,7 @@ export function MainButtons({ remote, round, current, next }: Props) {
       <Button
         kind={scoreIsDue ? 'secondary' : 'primary'}
         label={next ? nextLabel : 'Nobody next'}
+        detail={nextName}
         accessibilityLabel={next ? `Next performer: ${nextName}` : undefined}
         numberOfLines={1}
         disabled={!next || remote.disabled || settling}
@@ -74,6 +76,12 @@ export function MainButtons({ remote, round, current, next }: Props) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { paddingHorizontal: layout.gutter, paddingTop: 8, flexDirection: 'row', gap: 10 },
+  buttons: {
+    paddingHorizontal: layout.gutter,
+    paddingTop: 8,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 10,
+  },
   button: { flex: 1 },
 });

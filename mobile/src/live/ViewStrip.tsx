@@ -28,7 +28,6 @@ export function ViewStrip({ remote, performanceId, withStandings }: Props) {
         const active = remote.display.view === view;
         const pending = !active && remote.intent.view === view;
         const disabled = remote.disabled || (view === 'performer' && !performanceId);
-        const ink = active || pending ? 'accent' : 'text';
         return (
           <Touchable
             key={view}
@@ -40,10 +39,9 @@ export function ViewStrip({ remote, performanceId, withStandings }: Props) {
             onPress={() => remote.send(view === 'performer' ? { view, performanceId } : { view })}
             style={[styles.item, active && styles.active, pending && styles.pending, disabled && styles.off]}
           >
-            <Icon name={view} size={24} color={ink} />
+            <Icon name={view} size={24} color={active || pending ? 'accent' : 'text'} />
             <Text
               variant="caption"
-              color={ink}
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
               style={active && styles.bold}

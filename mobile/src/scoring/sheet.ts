@@ -29,10 +29,12 @@ export function newDraft(show: Show, performance: Performance): Draft {
   };
 }
 
-/** The time on a timer that is still running for this performance. */
+/** The time on a timer that is still running for this performance, rather than for a break after it. */
 export function runningMsOf({ display }: Show, performance: Performance, now: number): number | null {
   const running = display.performanceId === performance.id && display.timerStartedAt !== null;
-  return running && display.view === 'performer' ? elapsedMs(display, now) : null;
+  return running && (display.view === 'performer' || performance.elapsedMs === null)
+    ? elapsedMs(display, now)
+    : null;
 }
 
 export function formatMarks(marks: readonly (number | null)[]): string {

@@ -88,7 +88,10 @@ export function useScoreEntry(performance: Performance) {
     setDeduction: (deductionTenths: number) => save({ deductionTenths }),
     lock: () => lockOn(draft.baseVersion),
     replace: () => lockOn(scoreVersion),
-    keep: drop,
+    keep() {
+      drop();
+      setOutcome('locked');
+    },
     edit() {
       save({ keypad: selectSlot(sheet.keypad, 0) });
       if (marksTenths) announce('openCorrection');
