@@ -61,12 +61,20 @@ test('after 10 s phone and projector show 2:50, with the phone’s clock 90 s fa
   await expect(button(phone, 'Pause timer')).toBeEnabled();
   const { timerStartedAt, timerElapsedMs } = (await show.read()).display;
   expect(timerElapsedMs).toBe(0);
+  const redrawn = await phone.evaluateHandle(() => {
+    const roles = new Set();
+    const note = ({ target }) => roles.add((target instanceof Text ? target.parentElement : target).role);
+    const everything = { subtree: true, childList: true, characterData: true, attributes: true };
+    new MutationObserver((changes) => changes.forEach(note)).observe(document.body, everything);
+    return roles;
+  });
   await expect
     .poll(() => Date.now() - timerStartedAt, { timeout: 15_000, intervals: [50] })
     .toBeGreaterThan(10_000);
   for (const seconds of await Promise.all([phone, projector].map(secondsOn))) {
     expect(Math.abs(seconds - 170)).toBeLessThanOrEqual(1);
   }
+  expect(await redrawn.evaluate((roles) => [...roles])).toEqual(['timer']);
 });
 
 test('Undo brings back a running time after a mis-tap on Reset or on a performer', async ({
