@@ -43,7 +43,7 @@ export function accountRoutes({ database, guards, hasher, checkPassword, live }:
       async handle({ caller: { userId, tokenHash }, input, request }) {
         await confirm(userId, input.currentPassword, request.ip, 'currentPassword');
         const passwordHash = await hasher.hash(input.password);
-        await live.revoke(userId, (trx) => setPassword(trx, userId, passwordHash, tokenHash));
+        await live.revoke({ ownerId: userId }, (trx) => setPassword(trx, userId, passwordHash, tokenHash));
       },
     }),
     route({
@@ -54,7 +54,9 @@ export function accountRoutes({ database, guards, hasher, checkPassword, live }:
       input: accountDeletionInput,
       async handle({ caller: { userId }, input, request }) {
         await confirm(userId, input.password, request.ip, 'password');
-        await live.revoke(userId, (trx) => trx.deleteFrom('users').where('id', '=', userId).execute());
+        await live.revoke({ ownerId: userId }, (trx) =>
+          trx.deleteFrom('users').where('id', '=', userId).execute(),
+        );
       },
     }),
   ];

@@ -62,7 +62,7 @@ export function authRoutes({ database, guards, hasher, checkPassword, live, sign
       summary: 'End this session',
       guard: guards.account,
       async handle({ caller: { userId, tokenHash } }) {
-        await live.revoke(userId, (trx) =>
+        await live.revoke({ ownerId: userId }, (trx) =>
           trx.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute(),
         );
       },

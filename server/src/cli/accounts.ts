@@ -29,7 +29,7 @@ export async function resetPassword(storage: Storage, givenEmail: string): Promi
       const user = await trx.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
       if (!user) throw new SetupError(`There is no account for ${email}.`);
       await setPassword(trx, user.id, passwordHash);
-      await peers?.notify(trx, { kind: 'revoked', ownerId: user.id });
+      await peers?.notify(trx, { kind: 'revoked', scope: { ownerId: user.id } });
     }),
   );
   return password;

@@ -42,8 +42,8 @@ export function competitionRoutes({ database, guards, live, shows }: Services) {
       path: '/competitions/:id',
       summary: 'Delete a competition with all its results and links',
       guard: guards.owner,
-      async handle({ caller: { competitionId, ownerId } }) {
-        await live.revoke(ownerId, async (trx) => {
+      async handle({ caller: { competitionId } }) {
+        await live.revoke({ competitionId }, async (trx) => {
           await lockShow(trx, competitionId);
           await trx.deleteFrom('competitions').where('id', '=', competitionId).execute();
         });

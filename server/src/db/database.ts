@@ -1,10 +1,13 @@
 import type { Db } from './tables';
 
+/** One competition, or all those of an account. */
+export type Scope = { competitionId: string } | { ownerId: string };
+
 /** What one server process tells the others that share its database. */
 export type Notice =
   | { kind: 'changed'; competitionId: string; revision: number }
-  /** Sessions or competitions of this account are gone. */
-  | { kind: 'revoked'; ownerId: string }
+  /** Sessions or competitions may be gone. */
+  | { kind: 'revoked'; scope: Scope }
   /** The sender has forgotten all projector counts, and asks for them. */
   | { kind: 'hello'; from: string }
   | { kind: 'alive'; from: string }

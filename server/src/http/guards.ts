@@ -50,10 +50,7 @@ export function createGuards(database: Database) {
   };
 
   /** `id` is the record that the path names. */
-  function show(
-    access: Endpoint['access'],
-    kind: RecordKind,
-  ): Guard<Actor & { id: string; ownerId: string }> {
+  function show(access: Endpoint['access'], kind: RecordKind): Guard<Actor & { id: string }> {
     return {
       access,
       async admit(request) {
@@ -63,7 +60,7 @@ export function createGuards(database: Database) {
         if (role === 'guest' && access === 'organizer') throw forbidden('Only the organizer can do this.');
         const id = request.params.id?.toLowerCase() ?? '';
         const competition = await locate(database.db, kind, id, (found) => reaches(session, found));
-        return { id, role, competitionId: competition.id, ownerId: competition.ownerId };
+        return { id, role, competitionId: competition.id };
       },
     };
   }

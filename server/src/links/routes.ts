@@ -28,8 +28,10 @@ export function linkRoutes({ database, guards, live, originOf }: Services) {
       guard: guards.owner,
       input: linkInput,
       output: linkRecord,
-      async handle({ caller: { competitionId, ownerId }, input: { kind, replaces }, request }) {
-        const link = await live.revoke(ownerId, (trx) => issueLink(trx, competitionId, kind, replaces));
+      async handle({ caller: { competitionId }, input: { kind, replaces }, request }) {
+        const link = await live.revoke({ competitionId }, (trx) =>
+          issueLink(trx, competitionId, kind, replaces),
+        );
         return linkFrom(link, originOf(request));
       },
     }),
@@ -38,9 +40,9 @@ export function linkRoutes({ database, guards, live, originOf }: Services) {
       path: '/competitions/:id/links/:kind',
       summary: 'Revoke the projector link or the control link',
       guard: guards.owner,
-      handle({ caller: { competitionId, ownerId }, request }) {
+      handle({ caller: { competitionId }, request }) {
         const kind = found(linkKind.safeParse(request.params.kind).data, 'kind of link');
-        return live.revoke(ownerId, (trx) => revokeLink(trx, competitionId, kind));
+        return live.revoke({ competitionId }, (trx) => revokeLink(trx, competitionId, kind));
       },
     }),
     route({

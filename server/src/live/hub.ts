@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Show } from '@slam/rules';
 import type { FastifyBaseLogger } from 'fastify';
 
-import type { Database, Job, Listener, Notice } from '../db/database';
+import type { Database, Job, Listener, Notice, Scope } from '../db/database';
 import type { ShowStore } from '../shows/store';
 import type { Connection } from './connection';
 import { createPresence } from './presence';
@@ -20,16 +20,15 @@ export type Hub = Awaited<ReturnType<typeof startHub>>;
 /** Keeps the sockets of this process up to date with all changes, whichever process made them. */
 export async function startHub(database: Database, shows: ShowStore, log: FastifyBaseLogger) {
   const rooms = createRooms(database.db, shows, log);
-  let listener: Listener | undefined;
+  let listener: Listener | undefined = undefined;
   let deafBeats = 0;
   const presence = createPresence(
     (notice) => listener?.send(notice),
     (id) => rooms.get(id)?.setProjectorCount(presence.count(id)),
   );
 
-  async function recheck(ownerId?: string) {
-    const concerned = ({ show }: Room) => !ownerId || !show || show.competition.ownerId === ownerId;
-    for (const room of rooms.all().filter(concerned)) {
+  async function recheck(scope?: Scope) {
+    for (const room of scope ? rooms.within(scope) : rooms.all()) {
       if (room.connections.size > 0) await rooms.recheck(room);
       // SQLite answers without a pause, and a thousand rooms in a row would hold up every tap.
       await setImmediate();
@@ -37,7 +36,7 @@ export async function startHub(database: Database, shows: ShowStore, log: Fastif
   }
 
   function onNotice(notice: Notice) {
-    if (notice.kind === 'revoked') return void recheck(notice.ownerId);
+    if (notice.kind === 'revoked') return void recheck(notice.scope);
     if (notice.kind !== 'changed') return presence.receive(notice);
     const room = rooms.get(notice.competitionId);
     if (room && notice.revision > (room.show?.display.revision ?? -1)) void rooms.refresh(room);
@@ -80,13 +79,13 @@ export async function startHub(database: Database, shows: ShowStore, log: Fastif
       presence.set(room.id, room.projectors.size);
     },
 
-    /** A write that may end sessions or competitions of an account. Their sockets close in every process. */
-    async revoke<T>(ownerId: string, job: Job<T>): Promise<T> {
+    /** A write that may end sessions or competitions. Their sockets close in every process. */
+    async revoke<T>(scope: Scope, job: Job<T>): Promise<T> {
       const result = await database.write(async (trx) => {
-        await database.peers?.notify(trx, { kind: 'revoked', ownerId });
+        await database.peers?.notify(trx, { kind: 'revoked', scope });
         return job(trx);
       });
-      await recheck(ownerId);
+      await recheck(scope);
       return result;
     },
 

@@ -2,6 +2,7 @@ import { Refusal, type Show } from '@slam/rules';
 import type { FastifyBaseLogger } from 'fastify';
 
 import { stillValid } from '../accounts/sessions';
+import type { Scope } from '../db/database';
 import type { Db } from '../db/tables';
 import type { ShowStore } from '../shows/store';
 import type { Connection } from './connection';
@@ -51,6 +52,12 @@ export function createRooms(db: Db, shows: ShowStore, log: FastifyBaseLogger) {
     all: () => [...byId.values()],
     refresh,
     recheck,
+
+    /** A room that has not read its show yet could be anyone's. */
+    within(scope: Scope): Room[] {
+      if ('competitionId' in scope) return [byId.get(scope.competitionId) ?? []].flat();
+      return [...byId.values()].filter(({ show }) => !show || show.competition.ownerId === scope.ownerId);
+    },
 
     enter(id: string, connection: Connection): Room {
       const room = byId.get(id) ?? new Room(id);
