@@ -159,7 +159,9 @@ test('a silently dead socket shows the banner within 5 s, moves nothing, and rep
   const place = await button(phone, 'Project Ada').boundingBox();
 
   link.blackOut();
-  await phone.getByText('Offline – changes not sent').waitFor({ timeout: 5000 });
+  // A locator looks only twice a second, which would use up the margin.
+  const banner = () => document.body.innerText.includes('Offline – changes not sent');
+  await phone.waitForFunction(banner, null, { timeout: 5000 });
   for (const name of ['Break', 'Project Ada', 'Pause timer', 'End round']) {
     await expect(button(phone, name)).toBeDisabled();
   }
