@@ -20,8 +20,10 @@ import { UnsentLocks } from '@/src/scoring/UnsentLocks';
 export function LiveControls({ round }: { round: Round | undefined }) {
   const show = useShow();
   const remote = useRemote();
+  const { display, intent } = remote;
   const wide = useIsWide();
-  const current = round?.performances.find(({ id }) => id === remote.intent.performanceId);
+  const onStageId = round?.status === 'ended' && display.view !== 'performer' ? null : display.performanceId;
+  const current = round?.performances.find(({ id }) => id === intent.performanceId);
   const next = round && nextPerformance(round, current?.id ?? null);
   const sections = current ? sectionsOf(show, current) : [];
   const hasTexts = show.participants.some((participant) => participant.sections.length > 0);
@@ -37,14 +39,8 @@ export function LiveControls({ round }: { round: Round | undefined }) {
       {round ? (
         <RunningOrder
           round={round}
-          onStageId={
-            round.status === 'ended' && remote.display.view !== 'performer'
-              ? null
-              : remote.display.performanceId
-          }
-          wantedId={
-            remote.intent.performanceId === remote.display.performanceId ? null : remote.intent.performanceId
-          }
+          onStageId={onStageId}
+          wantedId={intent.performanceId === display.performanceId ? null : intent.performanceId}
           disabled={remote.disabled}
           onProject={remote.project}
         />

@@ -1,6 +1,6 @@
 import { stageNames, type Round } from '@slam/rules';
 import { useRouter } from 'expo-router';
-import { Fragment, memo, useLayoutEffect, useMemo, useRef } from 'react';
+import { Fragment, memo, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { layout } from '@/constants/layout';
@@ -9,6 +9,7 @@ import { useShowRoutes } from '@/src/advancement/useShowRoutes';
 import { useShowPart } from '@/src/api/useShow';
 import { Row } from '@/src/components/Row';
 import { Text } from '@/src/components/Text';
+import { useStableHandler } from '@/src/hooks/useStableHandler';
 import { PerformerRow, type RowActions } from '@/src/live/PerformerRow';
 import { useKeepInView } from '@/src/live/useKeepInView';
 import { useLatePerformer } from '@/src/live/useLatePerformer';
@@ -27,19 +28,9 @@ type Props = {
 function useRowActions(project: RowActions['project']): RowActions {
   const router = useRouter();
   const routes = useShowRoutes();
-  const openMenu = usePerformerMenu();
-  const latest = useRef({ routes, openMenu });
-  useLayoutEffect(() => {
-    latest.current = { routes, openMenu };
-  });
-  return useMemo(
-    () => ({
-      project,
-      openScore: (id) => router.navigate(latest.current.routes.score(id)),
-      openMenu: (id) => latest.current.openMenu(id),
-    }),
-    [project, router],
-  );
+  const openScore = useStableHandler((id: string) => router.navigate(routes.score(id)));
+  const openMenu = useStableHandler(usePerformerMenu());
+  return useMemo(() => ({ project, openScore, openMenu }), [project, openScore, openMenu]);
 }
 
 export const RunningOrder = memo(function RunningOrder({

@@ -1,4 +1,5 @@
 import type { Key } from '@slam/rules';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '@/constants/layout';
@@ -17,7 +18,7 @@ const NAMES: Partial<Record<Key, string>> = { point: 'Decimal point', backspace:
 
 type Props = { onKey: (key: Key) => void; disabled: boolean };
 
-export function KeyGrid({ onKey, disabled }: Props) {
+export const KeyGrid = memo(function KeyGrid({ onKey, disabled }: Props) {
   const styles = useStyles();
   return (
     <View role="group" aria-label="Keypad" style={[styles.grid, disabled && styles.off]}>
@@ -44,7 +45,7 @@ export function KeyGrid({ onKey, disabled }: Props) {
       ))}
     </View>
   );
-}
+});
 
 const GAP = 8;
 const rowsOf = (height: number) => ROWS.length * (height + GAP) - GAP;

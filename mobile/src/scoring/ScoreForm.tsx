@@ -12,6 +12,7 @@ import { RoundButton } from '@/src/components/RoundButton';
 import { Screen } from '@/src/components/Screen';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { useSettling } from '@/src/hooks/useSettling';
+import { useStableHandler } from '@/src/hooks/useStableHandler';
 import { HardwareKeys } from '@/src/scoring/HardwareKeys';
 import { KeyGrid } from '@/src/scoring/KeyGrid';
 import { MarkSlots } from '@/src/scoring/MarkSlots';
@@ -39,6 +40,7 @@ export function ScoreForm({ performance }: { performance: Performance }) {
   const routes = useShowRoutes();
   const entry = useScoreEntry(performance);
   const menu = useScoreMenu(performance, entry);
+  const press = useStableHandler(entry.press);
   const focused = useIsFocused();
   const close = useEffectEvent(useGoBack(routes.live));
   const { marksTenths, deductionTenths, participantId } = performance;
@@ -68,12 +70,12 @@ export function ScoreForm({ performance }: { performance: Performance }) {
         <ScrollView bounces={false} keyboardShouldPersistTaps="always" contentContainerStyle={styles.form}>
           <MarkSlots entry={entry} />
           <TotalReadout {...score} onDeduction={menu.askDeduction} />
-          <KeyGrid disabled={!entry.editable} onKey={entry.press} />
+          <KeyGrid disabled={!entry.editable} onKey={press} />
         </ScrollView>
       )}
       {focused && entry.editable && (
         <HardwareKeys
-          onKey={entry.press}
+          onKey={press}
           onEnter={() => (entry.sheet.marks ? entry.lock() : entry.press('next'))}
           onMove={(by) => entry.select(entry.sheet.keypad.cursor + by)}
         />

@@ -17,12 +17,13 @@ type Props = {
   onDeduction: () => void;
 };
 
-function explain({ keypad, marks, struck, timeMs, leftRunning }: Sheet): string {
+function explain({ keypad, marks, struck, deductionTenths, timeMs, leftRunning }: Sheet): string {
   const entered = keypad.marks.filter((mark) => mark !== null).length;
   const struckMarks = struck.map((slot) => formatTenths(keypad.marks[slot] ?? null));
   return [
     !marks && `${entered} of ${keypad.marks.length} marks`,
     struck.length > 0 && `${listInWords(struckMarks)} struck`,
+    marks && deductionTenths > 0 && `${formatTenths(deductionTenths)} already deducted`,
     timeMs !== null &&
       `${leftRunning ? 'timer left running at' : 'time'} ${formatClock(Math.floor(timeMs / 1000))}`,
   ]
