@@ -35,6 +35,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
+      'prefer-const': ['error', { ignoreReadBeforeAssign: true }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     },
   },
