@@ -22,6 +22,8 @@ export function DragList({ items, renderRow, onChange }: Props) {
         activeItemScale={1}
         inactiveItemOpacity={1}
         dragActivationDelay={0}
+        // A touch on the handle is always a drag, however fast it starts.
+        dragActivationFailOffset={Infinity}
         activationAnimationDuration={motion.fadeMs}
         dropAnimationDuration={motion.layoutMs}
         itemEntering={null}

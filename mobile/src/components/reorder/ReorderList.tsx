@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ReorderRow, type ReorderItem } from '@/src/components/reorder/ReorderRow';
 import { useOnDemand } from '@/src/hooks/useOnDemand';
+import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { haptics } from '@/src/theme/haptics';
 
 type Props = {
@@ -22,8 +23,33 @@ const loadDragging = () => import('@/src/components/reorder/DragList');
 const loadNothing = async () => undefined;
 
 /** Goes inside a `Section`. Its arrows are named "Move <title> up" and "Move <title> down". */
-export function ReorderList({ items, onChange, onPress, onRemove, disabled, arrowsOnly }: Props) {
+export function ReorderList(props: Props) {
+  const onChange = useStableCallback(props.onChange);
+  const onPress = useStableCallback(props.onPress);
+  const onRemove = useStableCallback(props.onRemove);
+  return (
+    <MemoizedRows
+      {...props}
+      onChange={onChange}
+      onPress={props.onPress && onPress}
+      onRemove={props.onRemove && onRemove}
+    />
+  );
+}
+
+/** Typing in a field beside a long list must not redraw it. */
+const MemoizedRows = memo(Rows, (before, after) => appearanceOf(before) === appearanceOf(after));
+
+function appearanceOf({ items, disabled, onPress, onRemove }: Props): string {
+  return JSON.stringify([items, disabled, Boolean(onPress), Boolean(onRemove)]);
+}
+
+function Rows({ items, onChange, onPress, onRemove, disabled, arrowsOnly }: Props) {
   const dragging = useOnDemand(arrowsOnly ? loadNothing : loadDragging);
+  // The draggable list replaces these rows when it arrives, which would swallow a tap that is under way.
+  const [held, setHeld] = useState(false);
+  const letGo = () => setTimeout(() => setHeld(false));
+
   const renderRow = (item: ReorderItem, index: number, handle?: ReactNode) => (
     <ReorderRow
       key={item.id}
@@ -42,7 +68,11 @@ export function ReorderList({ items, onChange, onPress, onRemove, disabled, arro
       }}
     />
   );
-  if (!dragging || disabled)
-    return <View>{items.map((item, index) => renderRow(item, index, arrowsOnly ? false : undefined))}</View>;
-  return <dragging.DragList items={items} renderRow={renderRow} onChange={onChange} />;
+  if (dragging && !disabled && !held)
+    return <dragging.DragList items={items} renderRow={renderRow} onChange={onChange} />;
+  return (
+    <View onPointerDown={() => setHeld(true)} onPointerUp={letGo} onPointerLeave={letGo}>
+      {items.map((item, index) => renderRow(item, index, arrowsOnly ? false : undefined))}
+    </View>
+  );
 }

@@ -1,5 +1,5 @@
 import { useRef, useState, type ComponentProps, type ComponentType, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 
 import { Text } from '@/src/components/Text';
@@ -27,10 +27,11 @@ export function SwipeActions({ actions, children }: Props) {
     <Swipeable
       ref={row}
       disableRightSwipe
+      useNativeDriver={Platform.OS !== 'web'}
       closeOnRowPress={false}
       rightOpenValue={-ACTION_WIDTH * actions.length}
       swipeGestureBegan={() => setRevealed(true)}
-      onRowDidClose={() => setRevealed(false)}
+      onRowClose={() => setRevealed(false)}
     >
       <View style={styles.actions}>
         {revealed &&
@@ -49,7 +50,18 @@ export function SwipeActions({ actions, children }: Props) {
             </Touchable>
           ))}
       </View>
-      <View>{children}</View>
+      <View>
+        {children}
+        {/* A tap on an open row closes it, and the end of a swipe presses nothing in it. */}
+        {revealed && (
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => row.current?.closeRow()}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
     </Swipeable>
   );
 }
