@@ -66,17 +66,29 @@ test('a failed save keeps the text, and leaving with it asks first', async () =>
   expect(app.getPathname()).toBe(path);
 });
 
-test('renaming a round keeps a poet whom another device added meanwhile', async () => {
+test('editing a round keeps a poet whom another device added meanwhile', async () => {
   const server = startServer();
-  const { id, path, roundId } = server.seed();
+  const {
+    id,
+    path,
+    roundId,
+    participantIds: [ada, bo, ...others],
+  } = server.seed();
   await openApp(path);
   await tap(/^Round 1/);
   type('Name', 'Heats');
-  server.call('addPerformer', roundId, { stageName: 'Eli' });
+  await tap('Move Bo up');
+  const { participantId } = server.call('addPerformer', roundId, { stageName: 'Eli' });
+  await screen.findByLabelText('Move Eli up');
   await tap('Save');
 
   expect(server.show(id).rounds[0].name).toBe('Heats');
-  expect(server.show(id).rounds[0].performances).toHaveLength(5);
+  expect(server.show(id).rounds[0].performances.map((slot) => slot.participantId)).toEqual([
+    bo,
+    ada,
+    ...others,
+    participantId,
+  ]);
 });
 
 test('the hub shows what is set on the website, and opens its page', async () => {

@@ -1,4 +1,5 @@
 import { findRound, parseInput, roundPatch, whyRoundStays, type Round } from '@slam/rules';
+import { useState } from 'react';
 
 import { ConnectionBanner } from '@/src/api/ConnectionBanner';
 import { useCall, useShow, useShowPart } from '@/src/api/useShow';
@@ -22,7 +23,18 @@ export function EditRound({ roundId }: { roundId: string }) {
 function RoundEditor({ round }: { round: Round }) {
   const show = useShow();
   const call = useCall();
-  const form = useForm(valuesOf(round));
+  const saved = valuesOf(round);
+  const form = useForm(saved);
+
+  // A late poet who is added on another device joins an order that is being edited here, or Save would drop them.
+  const [known, setKnown] = useState(saved.participantIds);
+  const late = saved.participantIds.filter((id) => !known.includes(id));
+  if (late.length > 0) {
+    setKnown(saved.participantIds);
+    if (form.edits.participantIds)
+      form.set({ participantIds: [...new Set([...form.values.participantIds, ...late])] });
+  }
+
   return (
     <Editor
       title="Edit round"
