@@ -1,7 +1,7 @@
 import { loginInput, parseInput } from '@slam/rules';
 import { Redirect } from 'expo-router';
 import { useRef } from 'react';
-import { Platform, type TextInput } from 'react-native';
+import { Image, Platform, type TextInput } from 'react-native';
 
 import { GuestReturn } from '@/src/account/GuestReturn';
 import { openWebsite } from '@/src/account/openWebsite';
@@ -16,6 +16,7 @@ import { Text } from '@/src/components/Text';
 import { TextField } from '@/src/components/TextField';
 import { useForm } from '@/src/hooks/useForm';
 
+const MARK = { width: 44, height: 44, marginLeft: 4, borderRadius: 10 };
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export function SignInScreen() {
@@ -34,7 +35,12 @@ export function SignInScreen() {
     submit(async () => openWebsite(installed ? parseServerAddress(values.server) : serverUrl));
 
   return (
-    <Screen large title="Slam Scoring" subtitle="Sign in to run your show." left={null}>
+    <Screen
+      large
+      title="Slam Scoring"
+      subtitle="Sign in to run your show."
+      left={<Image aria-hidden source={require('@/assets/favicon.png')} style={MARK} />}
+    >
       {expiredEmail && (
         <Callout message="Your session has ended. Sign in again; marks typed here are kept." />
       )}

@@ -32,11 +32,12 @@ export function ScreenHeader({ title, large, sheet, backTo, backLabel, left, rig
       onPress={goBack}
     />
   );
+  const spacer = <View style={styles.spacer} />;
   return (
     <View style={[styles.header, sheet && styles.sheet]}>
       {sheet && <View style={styles.grabber} />}
       <View style={styles.bar}>
-        <View style={styles.side}>{left === undefined ? back : left}</View>
+        <View style={styles.side}>{(left === undefined ? back : left) || spacer}</View>
         {!large && (
           <Text
             role="heading"
@@ -48,7 +49,7 @@ export function ScreenHeader({ title, large, sheet, backTo, backLabel, left, rig
             {title}
           </Text>
         )}
-        <View style={[styles.side, styles.end]}>{right}</View>
+        <View style={[styles.side, styles.end]}>{right || spacer}</View>
       </View>
     </View>
   );
@@ -60,6 +61,7 @@ const useStyles = themedStyles((colors) => ({
   grabber: { alignSelf: 'center', width: 36, height: 5, borderRadius: 3, backgroundColor: colors.separator },
   bar: { minHeight: layout.target, flexDirection: 'row', alignItems: 'center', gap: 8 },
   side: { flexGrow: 1, flexDirection: 'row', gap: 10 },
+  spacer: { width: layout.target },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 }));

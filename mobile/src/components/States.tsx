@@ -35,7 +35,7 @@ export function EmptyState({ icon, title, message, action }: EmptyProps) {
       <Text color="secondary" center style={styles.message}>
         {message}
       </Text>
-      {action && <Button kind="secondary" {...action} style={styles.action} />}
+      {action && <Button {...action} style={styles.action} />}
     </View>
   );
 }

@@ -37,7 +37,6 @@ function summaryOf({ type, performances, advanceCount, groups }: Round): string 
 }
 
 function badgeOf(round: Round) {
-  if (round.outOfDate) return <Badge label="Line-up out of date" tone="warning" />;
   if (blockingTies(round).length > 0) return <Badge label="Open tie" tone="warning" />;
   if (round.status === 'running') return <Badge label="Running" tone="danger" />;
   return round.status === 'ended' && <Badge label="Ended" />;
@@ -53,7 +52,12 @@ function RoundRow({ round }: { round: Round }) {
     : round.status === 'ended' && round.type !== 'unscored'
       ? id
       : null;
-  const content = { title: name, subtitle: summaryOf(round), badge: badgeOf(round) };
+  const content = {
+    title: name,
+    subtitle: summaryOf(round),
+    trailing: badgeOf(round),
+    badge: round.outOfDate && <Badge label="Line-up out of date" tone="warning" />,
+  };
   if (!resultsOf) return <Row {...content} chevron onPress={edit} />;
   return (
     <View style={styles.withEdit}>
@@ -70,5 +74,5 @@ function RoundRow({ round }: { round: Round }) {
 
 const styles = StyleSheet.create({
   withEdit: { flexDirection: 'row', alignItems: 'center' },
-  results: { flex: 1 },
+  results: { flex: 1, marginRight: -12 },
 });

@@ -13,6 +13,7 @@ import {
 import { useShow } from '@/src/api/useShow';
 import { ROUND_TYPES } from '@/src/competitions/rounds/roundTypes';
 import type { RoundValues } from '@/src/competitions/rounds/roundValues';
+import { CheckRow } from '@/src/components/CheckRow';
 import { Pills } from '@/src/components/Pills';
 import { Section } from '@/src/components/Section';
 import { Stepper } from '@/src/components/Stepper';
@@ -21,7 +22,6 @@ import type { Form } from '@/src/hooks/useForm';
 
 const TIME_STEP_SEC = 30;
 const TYPE_OPTIONS = roundType.options.map((value) => ({ value, label: ROUND_TYPES[value].label }));
-const OVERTIME_OPTIONS = OVERTIME_PRESETS.map(({ label, rule }) => ({ label, value: rule }));
 
 type Props = { form: Form<RoundValues>; round?: Round; parentRoundId?: string | null };
 
@@ -95,9 +95,6 @@ export function TypeSetting({ form: { values, errors, set }, round }: Props) {
 }
 
 export function TimeSettings({ form: { values, errors, set } }: Props) {
-  const preset = OVERTIME_OPTIONS.find(
-    ({ value }) => JSON.stringify(value) === JSON.stringify(values.overtime),
-  );
   return (
     <>
       <Section error={errors.timeLimitSec}>
@@ -113,18 +110,18 @@ export function TimeSettings({ form: { values, errors, set } }: Props) {
       </Section>
       {values.type === 'jury' && (
         <Section
-          bare
           title="Overtime deduction"
           error={errors.overtime}
           note={values.overtime && 'Score entry proposes the deduction, and you can change it.'}
         >
-          <Pills
-            even
-            label="Overtime deduction"
-            options={OVERTIME_OPTIONS}
-            value={preset?.value}
-            onChange={(overtime) => set({ overtime })}
-          />
+          {OVERTIME_PRESETS.map(({ label, rule }) => (
+            <CheckRow
+              key={label}
+              title={label}
+              checked={JSON.stringify(rule) === JSON.stringify(values.overtime)}
+              onPress={() => set({ overtime: rule })}
+            />
+          ))}
         </Section>
       )}
     </>
