@@ -37,5 +37,5 @@ const useStyles = themedStyles((colors) => ({
     gap: 10,
   },
   pinned: { marginHorizontal: layout.gutter, marginBottom: 12 },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 }));

@@ -89,5 +89,5 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: 10,
   },
-  message: { flex: 1, paddingVertical: 6 },
+  message: { flex: 1, minWidth: 0, paddingVertical: 6 },
 }));

@@ -27,6 +27,7 @@ export function SwipeActions({ actions, children }: Props) {
     <Swipeable
       ref={row}
       disableRightSwipe
+      swipeToOpenPercent={25}
       useNativeDriver={Platform.OS !== 'web'}
       closeOnRowPress={false}
       rightOpenValue={-ACTION_WIDTH * actions.length}
