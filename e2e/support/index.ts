@@ -1,5 +1,6 @@
 export { expect } from '@playwright/test';
 
+export { advancementView } from './advancementView';
 export { apiFor, openLink, registerOrganizer } from './api';
 export { VENUE_HOST } from './chromium';
 export { admitProjector, LAPTOP, PHONE, signIn } from './devices';
