@@ -8,7 +8,9 @@ import type { Demo } from './demo';
 
 /** Runs until a signal stops it. */
 export async function serve(options: ServerOptions, demo?: Demo): Promise<void> {
-  const server = await startServer(options);
+  // A log file on a full disk must not end the show, and there is nowhere left to report it.
+  process.stdout.on('error', () => {});
+  const server = await startServer({ ...options, logStream: process.stdout });
   let stopping: Promise<void> | undefined;
   // Under npm, Ctrl+C arrives twice: from the terminal, and passed on.
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])

@@ -62,6 +62,13 @@ test('with no room on the disk, a write is refused by name, nobody hears of it, 
   );
 });
 
+test('a log that can no longer be written does not end the server', async () => {
+  const { url, closeLog } = await spawnServer({ dataDir: tempFolder() }, [], ['env', 'LOG_LEVEL=info']);
+  closeLog();
+  const organizer = await signUp(url);
+  assert.equal(await organizer.outcome('GET', `/competitions/${(await runningShow(organizer)).id}`), '200');
+});
+
 test('SQLite waits for the disk at every commit', async () => {
   const { db } = await scratchDatabase();
   const { rows } = await sql`select * from pragma_journal_mode, pragma_synchronous`.execute(db);

@@ -38,5 +38,5 @@ export async function spawnServer(storage: Storage, args: string[] = [], wrapper
     child.stdout.once('data', (chunk) => resolve(String(chunk)));
     child.once('exit', () => void stderr.then((message) => reject(new Error(message))));
   });
-  return { url: /http:\S+/.exec(printed)?.[0] ?? '', printed, kill };
+  return { url: /http:\S+/.exec(printed)?.[0] ?? '', printed, kill, closeLog: () => child.stdout.destroy() };
 }
