@@ -35,8 +35,13 @@ export async function spawnServer(storage: Storage, args: string[] = [], wrapper
   atEnd(kill);
 
   const printed = await new Promise<string>((resolve, reject) => {
-    child.stdout.once('data', (chunk) => resolve(String(chunk)));
+    child.stdout.on('data', (chunk: Buffer) => chunk.includes('is running at') && resolve(String(chunk)));
     child.once('exit', () => void stderr.then((message) => reject(new Error(message))));
   });
-  return { url: /http:\S+/.exec(printed)?.[0] ?? '', printed, kill, closeLog: () => child.stdout.destroy() };
+  return {
+    url: /http:\/\/[\d.:]+/.exec(printed)?.[0] ?? '',
+    printed,
+    kill,
+    closeLog: () => child.stdout.destroy(),
+  };
 }
