@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import {
   describeLineupChange,
+  finalStandings,
   followUpPrefill,
   goLiveTarget,
   lineupEffects,
@@ -174,4 +175,20 @@ test('Go Live follows the evening', () => {
   assert.equal(step(), 'start');
   evening.play({ A: 250 });
   assert.equal(step(), 'review');
+});
+
+test('Update of an ended final waits for a running round, so nobody wins before the newcomer performs', () => {
+  const evening = twoOfFive().followUp().play({ A: 250, B: 260 });
+  const jam = evening.call('addRound', evening.id, {
+    name: 'Jam',
+    type: 'unscored',
+    advanceCount: 0,
+    participantIds: [],
+  });
+  evening.call('startRound', jam.id);
+  evening.inRound(0).lock('B', 245);
+  refused(() => decide(evening.inRound(1), 'update'), 'round_running');
+  assert.deepEqual(finalStandings(evening.show, evening.round).winnerIds, []);
+  evening.call('endRound', jam.id);
+  assert.equal(decide(evening, 'update').status, 'running');
 });

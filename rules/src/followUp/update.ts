@@ -5,7 +5,7 @@ import { reopenRound } from '../rounds/lifecycle';
 import { inGroupOrder, newPerformance } from '../rounds/lineup';
 import type { Context } from '../show/context';
 import { amend, amendRound } from '../show/edit';
-import { findRound, followUpOf, getRound, hasResult, runningRound } from '../show/lookup';
+import { findRound, followUpOf, getRound, hasResult } from '../show/lookup';
 import { participantsWith } from '../standings/cut';
 
 function updatedLineup(round: Round, { movesIn, movesOut }: LineupChange, context: Context): Performance[] {
@@ -56,7 +56,7 @@ export function decideLineup(
     advancingIds: participantsWith(parent, 'advances'),
     keptLineupKey: null,
   });
-  // A newcomer has yet to perform, so a round that had ended goes on if it can.
-  const goesOn = change.movesIn.length > 0 && !followUpOf(show, round) && !runningRound(show);
+  // A newcomer has yet to perform, so a round that had ended goes on, unless another follows from it.
+  const goesOn = change.movesIn.length > 0 && !followUpOf(show, round);
   return goesOn ? reopenRound(updated, id) : updated;
 }
