@@ -192,3 +192,13 @@ test('Update of an ended final waits for a running round, so nobody wins before 
   evening.call('endRound', jam.id);
   assert.equal(decide(evening, 'update').status, 'running');
 });
+
+test('a finalist who left cannot be struck from the list, which would give the seat back', () => {
+  const evening = twoOfFive().followUp();
+  evening.setEntry('A', 'withdrawn');
+  decide(evening, 'update');
+  const participantIds = [...'CB'].map((name) => evening.participant(name).id);
+  refused(() => evening.call('updateRound', evening.roundId, { participantIds }), /keeps their seat free/);
+  refused(() => evening.call('deletePerformance', evening.performance('A').id), /keeps their seat free/);
+  assert.equal(evening.start().lineup, 'CBA');
+});

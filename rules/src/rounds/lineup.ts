@@ -5,6 +5,7 @@ import type { Context } from '../show/context';
 import { amend, amendPerformance, amendRound, sameMembers } from '../show/edit';
 import {
   findParticipant,
+  findRound,
   getParticipant,
   getPerformance,
   getRound,
@@ -42,8 +43,15 @@ export function inGroupOrder(round: Round, performances: Performance[]): Perform
   return [...performances].sort((a, b) => rank(a) - rank(b));
 }
 
-function removalRefused(show: Show, { participantId }: Performance): string {
-  return `${getParticipant(show, participantId).stageName} has a result in this round. Mark them as withdrawn instead.`;
+function whyPerformanceStays(show: Show, performance: Performance): string | null {
+  const { id, stageName } = getParticipant(show, performance.participantId);
+  if (hasResult(performance))
+    return `${stageName} has a result in this round. Mark them as withdrawn instead.`;
+  // The withdrawal is the only record that the seat is free. Without it they would advance again.
+  const parent = findRound(show, getRound(show, performance.roundId).parentRoundId);
+  return parent?.standings.some((row) => row.participantId === id && row.gaveUpSeat)
+    ? `${stageName} stays listed as withdrawn, which keeps their seat free for another poet.`
+    : null;
 }
 
 /** The round's performances for this running order. Those who stay keep what they have. */
@@ -57,10 +65,11 @@ export function performancesFor(
   if (!participantIds.every((id) => known.has(id))) {
     throw invalid({ participantIds: 'The line-up names someone who is not in this competition.' });
   }
-  const dropped = round.performances.find(
-    (other) => hasResult(other) && !participantIds.includes(other.participantId),
-  );
-  if (dropped) throw invalid({ participantIds: removalRefused(show, dropped) });
+  for (const performance of round.performances) {
+    const reason =
+      !participantIds.includes(performance.participantId) && whyPerformanceStays(show, performance);
+    if (reason) throw invalid({ participantIds: reason });
+  }
   const existing = new Map(round.performances.map((performance) => [performance.participantId, performance]));
   return inGroupOrder(
     round,
@@ -109,7 +118,8 @@ export function addLatePerformer(
 
 export function deletePerformance(show: Show, id: string): Show {
   const performance = getPerformance(show, id);
-  if (hasResult(performance)) throw conflict('has_results', removalRefused(show, performance));
+  const reason = whyPerformanceStays(show, performance);
+  if (reason) throw conflict('has_results', reason);
   const round = getRound(show, performance.roundId);
   return amendRound(show, round.id, {
     performances: round.performances.filter((other) => other !== performance),
