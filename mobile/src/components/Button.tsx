@@ -53,7 +53,6 @@ export function Button({ label, onPress, kind = 'primary', icon, busy, disabledR
           icon && <Icon name={icon} size={18} color={ink} />
         )}
         <View style={styles.label}>
-          {' '}
           <Text variant="headline" color={ink} center numberOfLines={props.numberOfLines ?? 2}>
             {label}
           </Text>
@@ -62,7 +61,7 @@ export function Button({ label, onPress, kind = 'primary', icon, busy, disabledR
               {props.detail}
             </Text>
           ) : null}
-        </View>{' '}
+        </View>
       </Touchable>
     </View>
   );
