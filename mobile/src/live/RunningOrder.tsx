@@ -9,7 +9,7 @@ import { useShowRoutes } from '@/src/advancement/useShowRoutes';
 import { useShowPart } from '@/src/api/useShow';
 import { Row } from '@/src/components/Row';
 import { Text } from '@/src/components/Text';
-import { useStableHandler } from '@/src/hooks/useStableHandler';
+import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { PerformerRow, type RowActions } from '@/src/live/PerformerRow';
 import { useKeepInView } from '@/src/live/useKeepInView';
 import { useLatePerformer } from '@/src/live/useLatePerformer';
@@ -28,8 +28,8 @@ type Props = {
 function useRowActions(project: RowActions['project']): RowActions {
   const router = useRouter();
   const routes = useShowRoutes();
-  const openScore = useStableHandler((id: string) => router.navigate(routes.score(id)));
-  const openMenu = useStableHandler(usePerformerMenu());
+  const openScore = useStableCallback((id: string) => router.navigate(routes.score(id)));
+  const openMenu = useStableCallback(usePerformerMenu());
   return useMemo(() => ({ project, openScore, openMenu }), [project, openScore, openMenu]);
 }
 

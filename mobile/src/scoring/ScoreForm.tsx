@@ -12,7 +12,7 @@ import { RoundButton } from '@/src/components/RoundButton';
 import { Screen } from '@/src/components/Screen';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { useSettling } from '@/src/hooks/useSettling';
-import { useStableHandler } from '@/src/hooks/useStableHandler';
+import { useStableCallback } from '@/src/hooks/useStableCallback';
 import { HardwareKeys } from '@/src/scoring/HardwareKeys';
 import { KeyGrid } from '@/src/scoring/KeyGrid';
 import { MarkSlots } from '@/src/scoring/MarkSlots';
@@ -40,7 +40,7 @@ export function ScoreForm({ performance }: { performance: Performance }) {
   const routes = useShowRoutes();
   const entry = useScoreEntry(performance);
   const menu = useScoreMenu(performance, entry);
-  const press = useStableHandler(entry.press);
+  const press = useStableCallback(entry.press);
   const focused = useIsFocused();
   const close = useEffectEvent(useGoBack(routes.live));
   const { marksTenths, deductionTenths, participantId } = performance;
