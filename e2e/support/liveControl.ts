@@ -26,13 +26,14 @@ export async function lockMarks(phone: Page, name: string, keys: string) {
 
 /** Two taps on one spot, whatever is there by the second. */
 export async function doubleTap(target: Locator, gapMs = 150) {
-  await expect(target).toBeEnabled();
+  await target.click({ trial: true });
   await target.evaluate((element, gap) => {
     const { x, y, width, height } = element.getBoundingClientRect();
+    const [clientX, clientY] = [x + width / 2, y + height / 2];
     const tap = () =>
       document
-        .elementFromPoint(x + width / 2, y + height / 2)
-        ?.dispatchEvent(new MouseEvent('click', { bubbles: true }));
+        .elementFromPoint(clientX, clientY)
+        ?.dispatchEvent(new MouseEvent('click', { bubbles: true, clientX, clientY }));
     tap();
     return new Promise((resolve) => setTimeout(() => resolve(tap()), gap));
   }, gapMs);

@@ -1,9 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '@/constants/layout';
 import { ScreenHeader, type HeaderProps } from '@/src/components/ScreenHeader';
+import { TapShield } from '@/src/components/TapShield';
 import { Text } from '@/src/components/Text';
 import { usePageTitle } from '@/src/hooks/usePageTitle';
 import { themedStyles } from '@/src/theme/themedStyles';
@@ -35,6 +37,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const focused = useIsFocused();
   usePageTitle(sidebar ? null : header.title);
   const column = [styles.column, fullWidth && styles.unbounded];
   // An iOS sheet starts below the status bar, and the keyboard's position is measured from the window.
@@ -82,12 +85,13 @@ export function Screen({
       {footer ? (
         <View style={[column, styles.footer, { paddingBottom: Math.max(insets.bottom, 12) }]}>{footer}</View>
       ) : null}
+      {focused && <TapShield />}
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.canvas },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvas },
   column: { width: '100%', maxWidth: layout.contentWidth, alignSelf: 'center' },
   unbounded: { maxWidth: '100%' },
   content: { flexGrow: 1, paddingHorizontal: layout.gutter, paddingBottom: 16, gap: 20 },

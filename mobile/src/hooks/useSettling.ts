@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_MS = 400;
+import { motion } from '@/constants/motion';
 
 /**
  * True for a moment after a button has changed its meaning. A tap that comes so soon was meant for the
@@ -9,7 +9,7 @@ const DOUBLE_TAP_MS = 400;
 export function useSettling(meaning: unknown): boolean {
   const [settled, setSettled] = useState(meaning);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(meaning), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setSettled(meaning), motion.doubleTapMs);
     return () => clearTimeout(timer);
   }, [meaning]);
   return settled !== meaning;

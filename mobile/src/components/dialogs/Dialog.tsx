@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleShee
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { layout } from '@/constants/layout';
+import { TapShield } from '@/src/components/TapShield';
 import { Text } from '@/src/components/Text';
 import { themedStyles } from '@/src/theme/themedStyles';
 
@@ -29,6 +30,7 @@ export function Dialog({ title, message, onDismiss, children }: Props) {
           {children}
         </ScrollView>
       </View>
+      <TapShield />
     </KeyboardAvoidingView>
   );
   // iOS will not present a Modal from a view that a sheet already covers.
@@ -53,6 +55,8 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: layout.dialogWidth,
     maxHeight: '85%',
     borderRadius: 22,
+    borderWidth: 1,
+    borderColor: colors.pill,
     backgroundColor: colors.cell,
   },
   content: { padding: layout.gutter, gap: 8 },
