@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ReorderRow, type ReorderItem } from '@/src/components/reorder/ReorderRow';
@@ -21,6 +21,8 @@ type Props = {
 // Dragging needs the animation and gesture libraries, a third of the web build. The arrows work without them.
 const loadDragging = () => import('@/src/components/reorder/DragList');
 const loadNothing = async () => undefined;
+
+const SCREENFUL = 12;
 
 /** Goes inside a `Section`. Its arrows are named "Move <title> up" and "Move <title> down". */
 export function ReorderList(props: Props) {
@@ -45,7 +47,9 @@ function appearanceOf({ items, disabled, onPress, onRemove }: Props): string {
 }
 
 function Rows({ items, onChange, onPress, onRemove, disabled, arrowsOnly }: Props) {
-  const dragging = useOnDemand(arrowsOnly ? loadNothing : loadDragging);
+  // The screen opens on the first rows. The others, and dragging, are drawn behind it without holding up a tap.
+  const drawn = useDeferredValue(Infinity, SCREENFUL);
+  const dragging = useDeferredValue(useOnDemand(arrowsOnly ? loadNothing : loadDragging));
   // The draggable list replaces these rows when it arrives, which would swallow a tap that is under way.
   const [held, setHeld] = useState(false);
   const letGo = () => setTimeout(() => setHeld(false));
@@ -72,7 +76,7 @@ function Rows({ items, onChange, onPress, onRemove, disabled, arrowsOnly }: Prop
     return <dragging.DragList items={items} renderRow={renderRow} onChange={onChange} />;
   return (
     <View onPointerDown={() => setHeld(true)} onPointerUp={letGo} onPointerLeave={letGo}>
-      {items.map((item, index) => renderRow(item, index, arrowsOnly ? false : undefined))}
+      {items.slice(0, drawn).map((item, index) => renderRow(item, index, arrowsOnly ? false : undefined))}
     </View>
   );
 }
