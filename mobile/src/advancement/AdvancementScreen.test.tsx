@@ -50,6 +50,16 @@ test('a running round marks nobody, and End round names who has no score', async
   expect(rows()[3]).toBe('No place, Di, out');
 });
 
+test('a round that has not started marks nobody, and leads to Live control', async () => {
+  const { app, path, show } = await openAdvancement({ status: 'pending' });
+  expect(screen.getByText('This round has not started.')).toBeOnTheScreen();
+  expect(rows()).toEqual(['No place, Ada', 'No place, Bo', 'No place, Cy', 'No place, Di']);
+  expect(screen.queryByText(/End round|Create follow-up round/)).toBeNull();
+  await tap('Go to Live control');
+  expect(app.getPathname()).toBe(`${path}/live`);
+  expect(show().rounds[0].status).toBe('pending');
+});
+
 test('one tap puts these standings on the projector', async () => {
   const { show, roundId } = await openAdvancement({ totals: [26, 25, 24, 23] }, { as: 'guest' });
   await tap('Show on projector');
@@ -98,6 +108,7 @@ test('the organizer finishes the competition and can undo that', async () => {
   expect(screen.getByTestId('winner')).toHaveTextContent('WinnerBo');
   await tap('Finish competition');
   expect(show().competition.status).toBe('finished');
+  expect(screen.getByText('Spring Slam is finished.')).toBeOnTheScreen();
   await settle(500);
   await tap('Undo finish');
   expect(show().competition.status).toBe('live');

@@ -14,15 +14,17 @@ import { Screen } from '@/src/components/Screen';
 type Props = { roundId: string };
 
 function headingOf(show: Show, round: Round): { title: string; subtitle?: string } {
+  const { name, status } = show.competition;
+  const finished = status === 'finished' ? `${name} is finished.` : undefined;
   if (round.type === 'unscored')
-    return { title: round.name, subtitle: round.status === 'ended' ? 'Ended' : undefined };
+    return { title: round.name, subtitle: finished ?? (round.status === 'ended' ? 'Ended' : undefined) };
   if (round.status === 'pending') return { title: 'Standings', subtitle: 'This round has not started.' };
   if (round.status === 'running')
     return { title: 'Standings', subtitle: 'Nothing is decided before End round.' };
   if (!isLastRound(round)) return { title: 'Advancement' };
   return {
     title: 'Final standings',
-    subtitle: finalStandings(show, round).provisional ? 'Provisional' : undefined,
+    subtitle: finalStandings(show, round).provisional ? 'Provisional' : finished,
   };
 }
 
@@ -36,7 +38,7 @@ export function AdvancementScreen({ roundId }: Props) {
     return <MissingRound title="Advancement" message="This round does not exist, or was deleted." />;
   return (
     <Screen
-      key={round.id}
+      key={`${round.id} ${round.status}`}
       large
       {...headingOf(show, round)}
       backTo={routes.live}

@@ -6,7 +6,6 @@ import { useShowRoutes } from '@/src/advancement/useShowRoutes';
 import { useCall, useIsOffline, useRole } from '@/src/api/useShow';
 import { useWrite } from '@/src/api/useWrite';
 import { Button, type ButtonKind } from '@/src/components/Button';
-import { useNotice } from '@/src/components/Notices';
 import { useSettling } from '@/src/hooks/useSettling';
 
 type Props = { show: Show; round: Round };
@@ -21,14 +20,15 @@ export function Finale({ show, round }: Props) {
   const target = goLiveTarget(show);
   const next = target?.step === 'review' ? undefined : target?.round;
   const ranked = round.type !== 'unscored';
-  const kind = ranked ? 'secondary' : 'primary';
+  const kind = ranked && !projected ? 'secondary' : 'primary';
   const goOn = () => router.dismissTo(routes.live);
   return (
     <>
       {ranked && (
         <Button
+          kind={projected ? 'secondary' : 'primary'}
           icon={projected ? 'check' : 'final'}
-          label={projected ? 'Final standings are on the projector' : 'Show final standings'}
+          label={projected ? 'On projector' : 'Show final standings'}
           busy={busy}
           disabled={offline}
           onPress={project}
@@ -45,17 +45,13 @@ export function Finale({ show, round }: Props) {
 function FinishButton({ show, round, kind }: Props & { kind: ButtonKind }) {
   const call = useCall();
   const offline = useIsOffline();
-  const notify = useNotice();
   const { run, busy } = useWrite();
-  const { id, name, status } = show.competition;
+  const { id, status } = show.competition;
   const finished = status === 'finished';
   const settling = useSettling(finished);
   const unsettled = blockingTies(round).length > 0 || chainOf(show, round).some(({ outOfDate }) => outOfDate);
 
-  async function toggle() {
-    const done = await run(() => call('updateCompetition', id, { status: finished ? 'live' : 'finished' }));
-    if (done && !finished) notify(`${name} is finished.`, { tone: 'info' });
-  }
+  const toggle = () => run(() => call('updateCompetition', id, { status: finished ? 'live' : 'finished' }));
 
   return (
     <Button
