@@ -29,6 +29,10 @@
       #root {
         display: flex;
       }
+      /* The website's typefaces. React Native's own list ends in Arial. */
+      body :is([dir='auto'], input, textarea) {
+        font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, system-ui, sans-serif;
+      }
       [role='button'],
       [role='radio'],
       [role='switch'] {

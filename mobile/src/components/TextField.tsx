@@ -41,6 +41,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: 'transparent',
     backgroundColor: colors.cell,
     color: colors.text,
+    outlineColor: colors.accent,
   },
   multiline: { minHeight: 160, textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger },
