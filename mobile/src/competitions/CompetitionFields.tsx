@@ -34,7 +34,6 @@ export function CompetitionFields({ form: { values, errors, set }, juryFrozen, a
       <DateField label="Date" value={values.date} error={errors.date} onChange={(date) => set({ date })} />
       <Section bare title="Jury size" error={errors.jurySize}>
         <Pills
-          even
           label="Jury size"
           options={JURY_SIZES}
           value={values.jurySize}

@@ -12,11 +12,9 @@ type Props<T> = {
   value: T | null | undefined;
   onChange: (value: T) => void;
   disabled?: boolean;
-  /** One row of equal pills whose labels wrap, instead of as many rows as the labels need. */
-  even?: boolean;
 };
 
-export function Pills<T>({ label, options, value, onChange, disabled, even }: Props<T>) {
+export function Pills<T>({ label, options, value, onChange, disabled }: Props<T>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.pills}>
@@ -33,7 +31,7 @@ export function Pills<T>({ label, options, value, onChange, disabled, even }: Pr
               haptics.selection();
               onChange(option.value);
             }}
-            style={[styles.pill, even && styles.even, chosen && styles.chosen, off && styles.off]}
+            style={[styles.pill, chosen && styles.chosen, off && styles.off]}
           >
             <Text variant="callout" color={chosen ? 'onFill' : 'text'} center style={chosen && styles.bold}>
               {option.label}
@@ -51,12 +49,11 @@ const useStyles = themedStyles((colors) => ({
     flexGrow: 1,
     minWidth: layout.target,
     minHeight: layout.target,
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
     borderRadius: layout.target / 2,
     backgroundColor: colors.pill,
     justifyContent: 'center',
   },
-  even: { flexBasis: 0, paddingHorizontal: 4 },
   chosen: { backgroundColor: colors.accentFill },
   off: { opacity: 0.5 },
   bold: { fontWeight: '600' },

@@ -15,6 +15,8 @@ type Props = {
   value?: string | null;
   /** Under the subtitle, where it takes no room from a long title. */
   badge?: ReactNode;
+  /** Beside the texts, or under them where large type would leave them too narrow. */
+  tag?: ReactNode;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -31,25 +33,31 @@ type Props = {
 export function Row({ title, subtitle, value, icon, tone, selected, disabled, onPress, ...props }: Props) {
   const styles = useStyles();
   const style = [styles.row, selected && styles.selected];
+  const texts = (
+    <View style={props.tag ? styles.taggedTexts : styles.texts}>
+      <Text variant={selected ? 'headline' : 'body'} color={disabled ? 'secondary' : tone} numberOfLines={2}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="footnote" color="secondary">
+          {subtitle}
+        </Text>
+      ) : null}
+      {props.badge ? <View style={styles.badge}>{props.badge}</View> : null}
+    </View>
+  );
   const content = (
     <>
       {props.leading}
       {icon && <Icon name={icon} color={disabled ? 'secondary' : (tone ?? 'accent')} />}
-      <View style={styles.texts}>
-        <Text
-          variant={selected ? 'headline' : 'body'}
-          color={disabled ? 'secondary' : tone}
-          numberOfLines={2}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="footnote" color="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
-        {props.badge ? <View style={styles.badge}>{props.badge}</View> : null}
-      </View>
+      {props.tag ? (
+        <View style={styles.tagged}>
+          {texts}
+          {props.tag}
+        </View>
+      ) : (
+        texts
+      )}
       {value ? (
         <Text variant="callout" color="secondary" numberOfLines={2} style={styles.value}>
           {value}
@@ -86,6 +94,16 @@ const useStyles = themedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.selection },
   texts: { flex: 1, paddingVertical: 10, gap: 2 },
+  tagged: {
+    flex: 1,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 2,
+  },
+  taggedTexts: { flexGrow: 1, flexBasis: 120, gap: 2 },
   badge: { alignSelf: 'flex-start', marginTop: 2 },
   value: { maxWidth: '50%', textAlign: 'right' },
 }));

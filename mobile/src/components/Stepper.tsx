@@ -56,6 +56,6 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
-  value: { minWidth: 48 },
+  controls: { flexDirection: 'row', alignItems: 'center', marginLeft: -12, marginRight: -12 },
+  value: { minWidth: 40 },
 });

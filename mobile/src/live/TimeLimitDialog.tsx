@@ -17,7 +17,7 @@ export function TimeLimitDialog({ limitSec, onAnswer }: Props) {
   const cancel = () => onAnswer(null);
   return (
     <Dialog title="Time limit" message="For every performer of this round." onDismiss={cancel}>
-      <Pills even label="Usual limits" options={PRESETS} value={seconds} onChange={setSeconds} />
+      <Pills label="Usual limits" options={PRESETS} value={seconds} onChange={setSeconds} />
       <Stepper
         title="Limit"
         value={seconds}

@@ -43,7 +43,7 @@ export function ViewStrip({ remote, performanceId, withStandings }: Props) {
             <Text
               variant="caption"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.2}
               style={active && styles.bold}
             >
               {VIEW_NAMES[view].replace(' standings', '')}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatTenths, type Standing } from '@slam/rules';
 
@@ -53,20 +53,23 @@ export function StandingRow({ row, name, hasTotal, notes = [], onPress }: Props)
           {row.place}
         </Text>
       }
-      trailing={
-        <View style={styles.result}>
-          {status === 'undecided' && <Badge label={status} tone="warning" />}
-          {status && status !== 'undecided' && (
+      tag={
+        status === 'undecided' ? (
+          <Badge label={status} tone="warning" />
+        ) : (
+          status && (
             <Text variant="footnote" color={status === 'advances' ? 'accent' : 'secondary'}>
               {status}
             </Text>
-          )}
-          {hasTotal && (
-            <Text variant="figure" style={styles.total}>
-              {formatTenths(row.totalTenths)}
-            </Text>
-          )}
-        </View>
+          )
+        )
+      }
+      trailing={
+        hasTotal && (
+          <Text variant="figure" style={styles.total}>
+            {formatTenths(row.totalTenths)}
+          </Text>
+        )
       }
     />
   );
@@ -74,6 +77,5 @@ export function StandingRow({ row, name, hasTotal, notes = [], onPress }: Props)
 
 const styles = StyleSheet.create({
   place: { minWidth: 20, fontSize: 15 },
-  result: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   total: { minWidth: 38, textAlign: 'right' },
 });

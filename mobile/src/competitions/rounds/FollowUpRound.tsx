@@ -27,7 +27,7 @@ import { useNotice } from '@/src/components/Notices';
 import { Pills } from '@/src/components/Pills';
 import { haptics } from '@/src/theme/haptics';
 
-const PRESETS = Object.entries(ORDER_PRESET_LABELS).map(([value, label]) => ({
+const PRESETS = Object.entries({ ...ORDER_PRESET_LABELS, random: 'Random' }).map(([value, label]) => ({
   value: value as OrderPreset,
   label,
 }));
@@ -97,9 +97,7 @@ function FollowUpEditor({ parent }: { parent: Round }) {
       <RunningOrder
         form={form}
         parent={parent}
-        presets={
-          <Pills even label="Order" options={PRESETS} value={preset} onChange={(next) => arrange(next)} />
-        }
+        presets={<Pills label="Order" options={PRESETS} value={preset} onChange={(next) => arrange(next)} />}
       />
       <CutSettings form={form} parentRoundId={parent.id} />
       <TypeSetting form={form} />

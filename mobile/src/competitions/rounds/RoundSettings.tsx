@@ -82,14 +82,7 @@ export function TypeSetting({ form: { values, errors, set }, round }: Props) {
       error={errors.type}
       note={frozen ? 'The type cannot change while the round has results.' : ROUND_TYPES[values.type].note}
     >
-      <Pills
-        even
-        label="Type"
-        options={TYPE_OPTIONS}
-        value={values.type}
-        disabled={frozen}
-        onChange={choose}
-      />
+      <Pills label="Type" options={TYPE_OPTIONS} value={values.type} disabled={frozen} onChange={choose} />
     </Section>
   );
 }
