@@ -21,7 +21,8 @@ function explain({ keypad, marks, struck, deductionTenths, timeMs, leftRunning }
   const entered = keypad.marks.filter((mark) => mark !== null).length;
   const struckMarks = struck.map((slot) => formatTenths(keypad.marks[slot] ?? null));
   return [
-    !marks && `${entered} of ${keypad.marks.length} marks`,
+    entered === 0 && 'Type 75 for 7.5, and 80 for 8.0',
+    !marks && entered > 0 && `${entered} of ${keypad.marks.length} marks`,
     struck.length > 0 && `${listInWords(struckMarks)} struck`,
     marks && deductionTenths > 0 && `${formatTenths(deductionTenths)} already deducted`,
     timeMs !== null &&

@@ -12,6 +12,9 @@ export function GoLiveButton() {
   const latestShow = useLatestShow();
   const offline = useIsOffline();
   const hasRounds = useShowPart((show) => show.rounds.length > 0);
+  const missing = useShowPart((show) =>
+    show.participants.length > 0 ? 'a round' : 'participants and a round',
+  );
   const { run, busy } = useWrite();
 
   async function goLive() {
@@ -34,7 +37,7 @@ export function GoLiveButton() {
       label="Go Live"
       icon="play"
       busy={busy}
-      disabledReason={hasRounds ? null : 'Add a round first.'}
+      disabledReason={hasRounds ? null : `Add ${missing} first.`}
       onPress={goLive}
     />
   );

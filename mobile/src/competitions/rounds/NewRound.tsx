@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { ConnectionBanner } from '@/src/api/ConnectionBanner';
 import { newId } from '@/src/api/newId';
-import { useLatestShow, useLiveShow } from '@/src/api/useShow';
+import { useLatestShow, useLiveShow, useShowPart } from '@/src/api/useShow';
 import { Editor } from '@/src/competitions/Editor';
 import { RoundNameField } from '@/src/competitions/rounds/RoundNameField';
 import { CutSettings, TimeSettings, TypeSetting } from '@/src/competitions/rounds/RoundSettings';
@@ -17,6 +17,7 @@ export function NewRound() {
   const latestShow = useLatestShow();
   const [id] = useState(newId);
   const [blank] = useState(() => newRoundValues(latestShow()));
+  const followsCut = useShowPart(({ rounds }) => Boolean(rounds.at(-1)?.advanceCount));
   const form = useForm(blank);
   return (
     <Editor
@@ -32,9 +33,7 @@ export function NewRound() {
       <RunningOrder
         form={form}
         emptyNote={
-          blank.position > 1
-            ? 'Left empty, it is filled with those who advance from the round before.'
-            : undefined
+          followsCut ? 'Left empty, it is filled with those who advance from the round before.' : undefined
         }
       />
       <TimeSettings form={form} />
