@@ -102,8 +102,9 @@ test('a waiting Lock survives a restart of the app, and End round names it until
   global.fetch = (url, init) => (init.method === 'PUT' ? Promise.reject(new TypeError()) : fetch(url, init));
   await openApp(`${show.path}/live`);
   await tap('End round');
-  expect(screen.getByText(/Lock for Ada/)).toBeOnTheScreen();
+  expect(screen.getByText(/The Lock for Ada is still waiting on this phone/)).toBeOnTheScreen();
   await tap('Cancel');
+  expect(server.show(show.id).rounds[0].status).toBe('running');
 
   global.fetch = fetch;
   await settle(2500);
