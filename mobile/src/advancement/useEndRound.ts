@@ -30,6 +30,8 @@ export function useEndRound() {
         destructive: true,
       };
       if (message && !(await confirm(question))) return;
+      // Results can be entered without ever calling a performer, which is what starts a round.
+      if (round.status === 'pending') await call('startRound', roundId, {});
       await call('endRound', roundId, { confirmUnscored: unscoredPerformances(round).length > 0 });
       router.navigate(routes.advancement(roundId));
     });

@@ -16,12 +16,15 @@ type Props = {
   text?: string;
   onPress: () => void;
   disabled?: boolean;
+  /** Fills it with the accent colour, when it is the step that is due. */
+  due?: boolean;
 };
 
 /** A 44 pt circle around an icon, or a pill around a word. */
-export function RoundButton({ label, icon, text = icon ? undefined : label, onPress, disabled }: Props) {
+export function RoundButton({ label, icon, text = icon ? undefined : label, onPress, disabled, due }: Props) {
   const styles = useStyles();
-  const ink = disabled ? 'secondary' : 'accent';
+  const filled = due && !disabled;
+  const ink = disabled ? 'secondary' : filled ? 'onFill' : 'accent';
   const glass = text === undefined && isLiquidGlassAvailable();
   return (
     <Touchable
@@ -32,6 +35,7 @@ export function RoundButton({ label, icon, text = icon ? undefined : label, onPr
         styles.button,
         !glass && styles.solid,
         text !== undefined && styles.pill,
+        filled && styles.filled,
         disabled && styles.disabled,
       ]}
     >
@@ -57,6 +61,7 @@ const useStyles = themedStyles((colors) => ({
     gap: 4,
   },
   solid: { backgroundColor: colors.cell },
+  filled: { backgroundColor: colors.accentFill },
   pill: { paddingHorizontal: 14 },
   disabled: { opacity: 0.5 },
 }));

@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
 import { act, fireEvent, openApp, screen, settle, startServer, tap } from '@/test';
@@ -82,18 +83,37 @@ test('offline the controls are off and scores stay reachable', async () => {
   expect(control('Ada: total 24.0')).toBeOnTheScreen();
 });
 
-test('coming back from the background reads the show again at once', async () => {
+/** Call it before the app opens. The result sends the app to the background and brings it back. */
+function watchAppState() {
   const listeners = [];
   AppState.addEventListener.mockImplementation((_, listener) => {
     listeners.push(listener);
     return { remove() {} };
   });
+  return async () => {
+    for (const state of ['inactive', 'background', 'active']) {
+      act(() => [...listeners].forEach((listener) => listener(state)));
+    }
+    await settle();
+  };
+}
+
+test('Live control keeps the screen awake, and asks again after each return to the app', async () => {
+  const leaveAndReturn = watchAppState();
+  await openApp(server.seed().path);
+  expect(useKeepAwake).not.toHaveBeenCalled();
+  const tags = () => new Set(useKeepAwake.mock.calls.map(([tag]) => tag));
+  await tap('Go Live');
+  expect(tags().size).toBe(1);
+  await leaveAndReturn();
+  expect(tags().size).toBe(2);
+});
+
+test('coming back from the background reads the show again at once', async () => {
+  const leaveAndReturn = watchAppState();
   await openLive();
   const before = server.requests.length;
-  for (const state of ['inactive', 'background', 'active']) {
-    act(() => [...listeners].forEach((listener) => listener(state)));
-  }
-  await settle();
+  await leaveAndReturn();
   expect(server.requests.length).toBe(before + 1);
   expect(control('Break')).toBeEnabled();
 });
@@ -128,4 +148,30 @@ test('a show that cannot be read is tried three more times, and then loads by it
   server.setOnline(true);
   await settle(2500);
   expect(control('Break')).toBeEnabled();
+});
+
+test('Undo is not offered into a round that is over', async () => {
+  const show = await openLive({ totals: [27, 26, 25, 24] });
+  await tap('Project Ada');
+  await tap('Project Bo');
+  await tap('Break');
+  expect(control('Undo')).toBeEnabled();
+  server.call('endRound', show.roundId, {});
+  await settle();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('a round that was ranked without calling anyone can be ended', async () => {
+  const show = await openLive({ status: 'pending', round: { type: 'applause' } });
+  await tap('Applause order');
+  await tap('Save');
+  await tap('End round');
+  expect(server.show(show.id).rounds[0].status).toBe('ended');
+});
+
+test('without a projector, Connect leads to its link', async () => {
+  server.setProjectors(0);
+  await openLive();
+  await tap('Connect a projector');
+  expect(await screen.findByTestId('pin')).toBeOnTheScreen();
 });

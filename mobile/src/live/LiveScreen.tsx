@@ -1,4 +1,4 @@
-import { goLiveTarget } from '@slam/rules';
+import { goLiveTarget, hasResults, unscoredPerformances } from '@slam/rules';
 import { useRouter } from 'expo-router';
 
 import { useEndRound } from '@/src/advancement/useEndRound';
@@ -21,6 +21,7 @@ export function LiveScreen() {
   const goBack = useGoBack(`/competitions/${competitionId}`);
   const openMenu = useShowMenu();
   const { endRound, busy } = useEndRound();
+  const underWay = round?.status === 'pending' ? hasResults(round) : round?.status === 'running';
   useStayAwake();
 
   return (
@@ -40,7 +41,8 @@ export function LiveScreen() {
         round && (
           <RoundButton
             label="End round"
-            disabled={round.status !== 'running' || offline || busy}
+            due={hasResults(round) && unscoredPerformances(round).length === 0}
+            disabled={!underWay || offline || busy}
             onPress={() => endRound(round.id)}
           />
         )

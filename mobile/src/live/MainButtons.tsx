@@ -1,4 +1,4 @@
-import { hasResult, stageNames, type Performance, type Round } from '@slam/rules';
+import { hasResult, hasResults, stageNames, type Performance, type Round } from '@slam/rules';
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,7 +35,10 @@ export function MainButtons({ remote, round, current, next }: Props) {
     );
   }
 
-  const scoreIsDue = round.type === 'jury' ? current !== undefined && !hasResult(current) : !next;
+  const scoreIsDue =
+    round.type === 'jury'
+      ? current !== undefined && !hasResult(current)
+      : round.type === 'applause' && !next && !hasResults(round);
   const scoreKind = scoreIsDue ? 'primary' : 'secondary';
   const nextName = next && nameOf(next.participantId);
   const nextLabel = round.status === 'pending' ? 'First up' : 'Next';

@@ -1,13 +1,14 @@
 import { countOf } from '@slam/rules';
+import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 
 import { layout } from '@/constants/layout';
-import { useIsOffline, useLiveState, useShow } from '@/src/api/useShow';
+import { useIsOffline, useLiveShow, useLiveState, useShow } from '@/src/api/useShow';
 import { Icon } from '@/src/components/Icon';
 import { OfflineBanner } from '@/src/components/OfflineBanner';
 import { RoundButton } from '@/src/components/RoundButton';
 import { Text } from '@/src/components/Text';
-import { describeProjection } from '@/src/live/projection';
+import { describeProjection, offersUndo } from '@/src/live/projection';
 import type { Remote } from '@/src/live/useRemote';
 import { themedStyles } from '@/src/theme/themedStyles';
 
@@ -16,7 +17,11 @@ const LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 /** The banner takes this bar's place at the same height, so that nothing moves under a finger. */
 export function ProjectorStatus({ remote }: { remote: Remote }) {
   const styles = useStyles();
-  const { subject, detail } = describeProjection(useShow());
+  const router = useRouter();
+  const { competitionId, role } = useLiveShow();
+  const show = useShow();
+  const { subject, detail } = describeProjection(show);
+  const undoable = offersUndo(show);
   const projectors = useLiveState((state) => state.projectors);
   if (useIsOffline()) return <OfflineBanner style={styles.slot} />;
   const unseen = projectors === 0;
@@ -36,7 +41,14 @@ export function ProjectorStatus({ remote }: { remote: Remote }) {
           {detail ? <Text {...LINE} style={styles.detail}>{`\u00A0· ${detail}`}</Text> : null}
         </View>
       </View>
-      {remote.display.undo && (
+      {unseen && role === 'organizer' && !undoable && (
+        <RoundButton
+          label="Connect a projector"
+          text="Connect"
+          onPress={() => router.navigate(`/competitions/${competitionId}/share`)}
+        />
+      )}
+      {undoable && (
         <RoundButton
           label="Undo"
           icon="undo"

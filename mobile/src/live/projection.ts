@@ -29,3 +29,11 @@ export function describeProjection(show: Show): { subject: string; detail?: stri
   const own = round?.standings.find((row) => row.performanceId === performanceId)?.ownTenths ?? null;
   return { subject, detail: own === null ? undefined : `score ${formatTenths(own)}` };
 }
+
+/** Once a round is over and its last performer has left the projector, calling them is no longer a slip. */
+export function offersUndo(show: Show): boolean {
+  const { undo, view, roundId, performanceId } = show.display;
+  if (!undo) return false;
+  const over = view !== 'performer' && findRound(show, roundId)?.status === 'ended';
+  return !over || undo.performanceId === performanceId;
+}

@@ -18,6 +18,11 @@ export function startServer() {
     requests: network.requests,
     dropSockets: sockets.dropAll,
 
+    /** For sockets that open from now on. */
+    setProjectors(count) {
+      network.projectors = count;
+    },
+
     setOnline(online) {
       network.online = online;
       if (!online) sockets.dropAll(1006);
