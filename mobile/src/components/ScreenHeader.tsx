@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '@/constants/layout';
@@ -22,7 +22,8 @@ export type HeaderProps = {
   right?: ReactNode;
 };
 
-export function ScreenHeader({ title, large, sheet, backTo, backLabel, left, right }: HeaderProps) {
+export const ScreenHeader = memo(function ScreenHeader(props: HeaderProps) {
+  const { title, large, sheet, backTo, backLabel, left, right } = props;
   const styles = useStyles();
   const goBack = useGoBack(backTo);
   const back = (
@@ -53,7 +54,7 @@ export function ScreenHeader({ title, large, sheet, backTo, backLabel, left, rig
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   header: { paddingHorizontal: layout.gutter, paddingTop: 12, paddingBottom: 8 },

@@ -9,7 +9,7 @@ import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
 import { rowNotes } from '@/src/live/rowNotes';
 import { DRAFT_BADGES } from '@/src/scoring/draftBadges';
-import { useDraft } from '@/src/scoring/useDrafts';
+import { useDraftState } from '@/src/scoring/useDrafts';
 import { themedStyles } from '@/src/theme/themedStyles';
 
 export type RowActions = {
@@ -36,8 +36,8 @@ export const PerformerRow = memo(function PerformerRow(props: Props) {
   const { id, order, entry, applausePlace } = performance;
   const total = standing?.ownTenths ?? null;
   const notes = rowNotes(performance, standing, stage === 'on');
-  const draft = useDraft(id);
-  const badge = draft && DRAFT_BADGES[draft.state];
+  const draft = useDraftState(id);
+  const badge = draft && DRAFT_BADGES[draft];
   const result = total === null ? 'no score yet' : `total ${formatTenths(total)}`;
   const withdrawn = entry === 'withdrawn';
   return (

@@ -1,5 +1,5 @@
 import type { Key } from '@slam/rules';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '@/constants/layout';
@@ -18,8 +18,24 @@ const NAMES: Partial<Record<Key, string>> = { point: 'Decimal point', backspace:
 
 type Props = { onKey: (key: Key) => void; disabled: boolean };
 
+/** On the web a press otherwise begins only after 50 ms. */
+const AT_ONCE = { delayPressIn: 0 };
+
+/** Keys count when they are touched, as on a dial pad. A screen reader sends only the finished press. */
 export const KeyGrid = memo(function KeyGrid({ onKey, disabled }: Props) {
   const styles = useStyles();
+  const touched = useRef<Key | null>(null);
+
+  function touch(key: Key) {
+    touched.current = key;
+    onKey(key);
+  }
+
+  function finish(key: Key) {
+    if (touched.current !== key) onKey(key);
+    touched.current = null;
+  }
+
   return (
     <View role="group" aria-label="Keypad" style={[styles.grid, disabled && styles.off]}>
       {ROWS.map((keys) => (
@@ -29,7 +45,9 @@ export const KeyGrid = memo(function KeyGrid({ onKey, disabled }: Props) {
               key={key}
               aria-label={NAMES[key] ?? String(key)}
               disabled={disabled}
-              onPress={() => onKey(key)}
+              {...AT_ONCE}
+              onPressIn={() => touch(key)}
+              onPress={() => finish(key)}
               style={styles.key}
             >
               {key === 'backspace' ? (

@@ -1,6 +1,6 @@
 import { getParticipant, totalOf, type Performance } from '@slam/rules';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { layout } from '@/constants/layout';
@@ -24,14 +24,17 @@ import { useScoreMenu } from '@/src/scoring/useScoreMenu';
 /** Long enough to see "Locked", and for the second half of a double tap to land here and not on Next. */
 const LINGER_MS = 600;
 
+const SteadyButton = memo(Button);
+
 function LockButton({ entry }: { entry: ScoreEntry }) {
   const { mode, busy, done, sheet } = entry;
   const settling = useSettling(mode === 'locked');
+  const lock = useStableCallback(entry.lock);
   if (!busy && (mode === 'locked' || mode === 'waiting')) {
-    return <Button kind="secondary" label="Edit" icon="edit" disabled={done} onPress={entry.edit} />;
+    return <SteadyButton kind="secondary" label="Edit" icon="edit" disabled={done} onPress={entry.edit} />;
   }
   return (
-    <Button label="Lock" icon="lock" busy={busy} disabled={!sheet.marks || settling} onPress={entry.lock} />
+    <SteadyButton label="Lock" icon="lock" busy={busy} disabled={!sheet.marks || settling} onPress={lock} />
   );
 }
 
@@ -41,6 +44,8 @@ export function ScoreForm({ performance }: { performance: Performance }) {
   const entry = useScoreEntry(performance);
   const menu = useScoreMenu(performance, entry);
   const press = useStableCallback(entry.press);
+  const openMenu = useStableCallback(menu.open);
+  const more = useMemo(() => <RoundButton label="More" icon="more" onPress={openMenu} />, [openMenu]);
   const focused = useIsFocused();
   const close = useEffectEvent(useGoBack(routes.live));
   const { marksTenths, deductionTenths, participantId } = performance;
@@ -59,7 +64,7 @@ export function ScoreForm({ performance }: { performance: Performance }) {
       sheet
       title={getParticipant(show, participantId).stageName}
       backTo={routes.live}
-      right={<RoundButton label="More" icon="more" onPress={menu.open} />}
+      right={more}
       banner={<ConnectionBanner />}
       scroll={inConflict}
       footer={!inConflict && <LockButton entry={entry} />}

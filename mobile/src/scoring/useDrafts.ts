@@ -19,6 +19,11 @@ export function useDraft(performanceId: string): Draft | undefined {
   return useStore(useDrafts().store, ({ drafts }) => drafts[performanceId]);
 }
 
+/** Does not redraw on each key. */
+export function useDraftState(performanceId: string): Draft['state'] | undefined {
+  return useStore(useDrafts().store, ({ drafts }) => drafts[performanceId]?.state);
+}
+
 /** Scores that were locked on this device and do not count yet. `roundId` is missing for a deleted performer. */
 export function useUnsentLocks() {
   const latestShow = useLatestShow();
