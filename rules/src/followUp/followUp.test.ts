@@ -130,6 +130,17 @@ test('a finalist who leaves keeps the earlier place and frees the seat', () => {
   assert.equal(change(evening), 'C moves out.');
 });
 
+test('a calibration score does not come to count through Update', () => {
+  const evening = twoOfFive().followUp();
+  evening.call('addPerformer', evening.roundId, { stageName: 'C', entry: 'calibration' });
+  evening.start().lock('C', 290);
+  evening.setEntry('A', 'withdrawn');
+  refused(() => decide(evening, 'update'), /C has a calibration score/);
+  evening.call('clearScore', evening.performance('C').id);
+  decide(evening, 'update');
+  assert.equal(evening.table(), '- B, - C, - A');
+});
+
 test('a tie for a freed seat opens as a tie at the cut', () => {
   const evening = Evening.ended({ A: 270, B: 260, C: 250, D: 250 }, 2).followUp();
   evening.setEntry('B', 'withdrawn');

@@ -5,7 +5,7 @@ import { reopenRound } from '../rounds/lifecycle';
 import { inGroupOrder, newPerformance } from '../rounds/lineup';
 import type { Context } from '../show/context';
 import { amend, amendRound } from '../show/edit';
-import { findRound, followUpOf, getRound, hasResult } from '../show/lookup';
+import { findRound, followUpOf, getParticipant, getRound, hasResult } from '../show/lookup';
 import { participantsWith } from '../standings/cut';
 
 function updatedLineup(round: Round, { movesIn, movesOut }: LineupChange, context: Context): Performance[] {
@@ -50,6 +50,17 @@ export function decideLineup(
   if (action === 'keep') return amendRound(show, id, { keptLineupKey: change.key });
   if (change.undecided.length > 0)
     throw conflict('tie_open', `Resolve the tie at the cut of ${parent.name} first.`);
+  const calibrated = round.performances.find(
+    (other) =>
+      other.entry === 'calibration' && hasResult(other) && change.movesIn.includes(other.participantId),
+  );
+  if (calibrated) {
+    const { stageName } = getParticipant(show, calibrated.participantId);
+    throw conflict(
+      'has_results',
+      `${stageName} has a calibration score in ${round.name}. Clear it first, or mark them as competing if it should count.`,
+    );
+  }
 
   const updated = amendRound(show, id, {
     performances: updatedLineup(round, change, context),
