@@ -48,7 +48,7 @@ export function restoreShow(stored: StoredShow, newId: () => string): Show {
 export function settle(show: Show, before: Show, newId: () => string): Show {
   const rounds = mapRounds(show, (round, family, index) => {
     const untouched =
-      show.competition === before.competition &&
+      show.competition.strikeScoring === before.competition.strikeScoring &&
       family.followUp === before.rounds.find(({ parentRoundId }) => parentRoundId === round.id) &&
       [round, family.parent].every((relative) => !relative || before.rounds.includes(relative));
     return amend(round, { position: index + 1, ...(untouched ? {} : derive(round, family, newId)) });
