@@ -1,7 +1,7 @@
 export * from './api/accountInputs';
 export { concludeChange, dataChanged, execute, type Endpoint } from './api/endpoint';
 export * from './api/endpoints';
-export { fieldMessages, idField, parseInput } from './api/fields';
+export { idField, parseInput } from './api/fields';
 export * from './api/inputs';
 export * from './display/frame';
 export * from './display/messages';
@@ -30,6 +30,6 @@ export * from './standings/final';
 export * from './standings/resultSheet';
 export * from './text/format';
 export * from './text/paste';
-export { advancingIfShared, TIE_METHOD_LABELS, whyMethodCannotHelp, xCount } from './ties/methods';
+export { TIE_METHOD_LABELS, whyMethodCannotHelp, xCount } from './ties/methods';
 export { tiersOf } from './ties/reconcile';
 export { reopenedTies } from './ties/resolve';

@@ -9,11 +9,6 @@ export type Credentials = { serverUrl: string; token: string };
 export type Target = { serverUrl: string; token?: string };
 export type Request = { method: string; path: string; body?: unknown; signal?: AbortSignal };
 
-/** Nothing was heard back, so a write may or may not have been stored. */
-export function isUnanswered(error: unknown): error is Refusal {
-  return error instanceof Refusal && error.status === 0;
-}
-
 /** Whether the same request may succeed later. */
 export function isTemporary(error: unknown): boolean {
   return error instanceof Refusal && (error.status === 0 || error.status === 429 || error.status >= 500);

@@ -41,7 +41,7 @@ export const sectionsField = z
   .max(LIMITS.sections, `A performer has at most ${LIMITS.sections} sections.`);
 
 /** The first message for each top-level field. */
-export function fieldMessages(error: z.ZodError): FieldMessages {
+function fieldMessages(error: z.ZodError): FieldMessages {
   const fields: FieldMessages = {};
   for (const issue of error.issues) fields[String(issue.path[0] ?? 'body')] ??= issue.message;
   return fields;
