@@ -88,6 +88,19 @@ test('regenerating the control link locks its guests out, and the old link says 
   }
 });
 
+test('a phone that opens its control link again goes in with the session that it has', async ({
+  seed,
+  openGuest,
+  organizer,
+}) => {
+  const slam = await seed();
+  const guest = await openGuest(slam.id);
+  await expect(button(guest, 'Break')).toBeEnabled();
+  await guest.route('**/links/control/*', (route) => route.abort());
+  await guest.goto((await organizer.link(slam.id, 'control')).url);
+  await expect(button(guest, 'Break')).toBeEnabled();
+});
+
 test('an organizer who opens a control link stays signed in', async ({ seed, openPhone, organizer }) => {
   const slam = await seed();
   const phone = await openPhone();

@@ -65,13 +65,12 @@ function ConnectedGate({ seat, children }: { seat: Seat; children: ReactNode }) 
   const [live] = useState(() => createLiveShow(seat, queries));
   const phase = useStore(live.store, phaseOf);
   const failure = useStore(live.store, ({ show, error }) => (show ? null : error));
-  const expired = phase === 'revoked' && seat.role === 'organizer';
 
   useEffect(() => live.start(), [live]);
   useEffect(() => followDevice(live), [live]);
   useEffect(() => {
-    if (expired) expire(seat.token);
-  }, [expired, expire, seat.token]);
+    if (phase === 'revoked') expire(seat.token);
+  }, [phase, expire, seat.token]);
 
   function leave() {
     router.dismissTo('/');
@@ -79,7 +78,7 @@ function ConnectedGate({ seat, children }: { seat: Seat; children: ReactNode }) 
   }
 
   if (phase === 'ready') return <LiveShowContext value={live}>{children}</LiveShowContext>;
-  if (phase === 'gone' || (phase === 'revoked' && !expired)) {
+  if (phase === 'gone' || (phase === 'revoked' && seat.role === 'guest')) {
     return (
       <Screen title="Competition" left={null}>
         <EmptyState icon="link" {...DEAD_ENDS[phase]} action={{ label: 'Leave', onPress: leave }} />

@@ -12,7 +12,8 @@ import { parseServerAddress } from '@/src/api/serverAddress';
 const GUESTS_KEPT = 6;
 
 export type OrganizerSession = Credentials & { user: User };
-export type GuestSession = Credentials & { competitionId: string };
+/** `linkToken` is the link that it came from, until the server ends the session. */
+export type GuestSession = Credentials & { competitionId: string; linkToken: string | null };
 
 export type Sessions = {
   /** The server that Sign-in proposes; empty if the build names none. */
@@ -53,8 +54,15 @@ export function createSessionStore() {
           },
           async enterAsGuest(linkToken, server) {
             const serverUrl = resolve(server);
+            const known = get().guests.find(
+              (guest) => guest.serverUrl === serverUrl && guest.linkToken === linkToken,
+            );
+            if (known) return known.competitionId;
             const { token, competitionId } = await redeemControlLink(serverUrl, linkToken);
-            const guests = [{ serverUrl, token, competitionId }, ...guestsWithout([competitionId])];
+            const guests = [
+              { serverUrl, token, competitionId, linkToken },
+              ...guestsWithout([competitionId]),
+            ];
             set({ guests: guests.slice(0, GUESTS_KEPT) });
             return competitionId;
           },
@@ -64,7 +72,10 @@ export function createSessionStore() {
             if (guests.length < get().guests.length) set({ guests });
           },
           expire(token) {
-            const { organizer } = get();
+            const { organizer, guests } = get();
+            set({
+              guests: guests.map((guest) => (guest.token === token ? { ...guest, linkToken: null } : guest)),
+            });
             if (organizer?.token === token) set({ organizer: null, expiredEmail: organizer.user.email });
           },
         };
